@@ -1,0 +1,11 @@
+package: memberapi
+output: api.gen.go
+generate:
+  models: true
+  echo5-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms
