@@ -1,0 +1,61 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+
+	"kalitka/server/internal/clock"
+	"kalitka/server/internal/config"
+	"kalitka/server/internal/server"
+	"kalitka/server/migrations"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/spf13/cobra"
+	"golang.org/x/crypto/bcrypt"
+	"gorm.io/gorm"
+)
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Serve both APIs and run the job worker",
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			settings, err := config.Parse(env.ToMap(os.Environ()))
+			if err != nil {
+				return err
+			}
+			return runWithDatabase(command.Context(), func(db *gorm.DB) error {
+				return runServer(command.Context(), settings, db)
+			})
+		},
+	}
+}
+
+func runServer(ctx context.Context, settings config.Config, db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	if err := migrations.CheckCurrent(ctx, pool); err != nil {
+		return err
+	}
+	instance, err := server.New(server.Dependencies{
+		Config:       settings,
+		DB:           db,
+		Clock:        clock.System{},
+		Logger:       slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		PasswordCost: bcrypt.DefaultCost,
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTPAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS %s: %w", settings.HTTPAddress, err)
+	}
+	return instance.Run(ctx, listener)
+}

@@ -1,0 +1,19 @@
+// Package messages holds members' correspondence with the board.
+package messages
+
+import (
+	"kalitka/server/internal/clock"
+
+	"gorm.io/gorm"
+)
+
+// Service reads and writes messages.
+type Service struct {
+	db    *gorm.DB
+	clock clock.Clock
+}
+
+// NewService returns a Service on db.
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{db: db, clock: clock}
+}

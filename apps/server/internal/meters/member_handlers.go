@@ -1,0 +1,4 @@
+package meters
+
+// MemberHandlers serves the member API's operations on meters.
+type MemberHandlers struct{ Service *Service }

@@ -1,0 +1,4 @@
+package meters
+
+// RecordsHandlers serves the records API's operations on meters.
+type RecordsHandlers struct{ Service *Service }

@@ -1,0 +1,19 @@
+// Package news holds the feed of announcements and events.
+package news
+
+import (
+	"kalitka/server/internal/clock"
+
+	"gorm.io/gorm"
+)
+
+// Service reads and writes news.
+type Service struct {
+	db    *gorm.DB
+	clock clock.Clock
+}
+
+// NewService returns a Service on db.
+func NewService(db *gorm.DB, clock clock.Clock) *Service {
+	return &Service{db: db, clock: clock}
+}
