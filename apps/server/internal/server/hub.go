@@ -1,7 +1,18 @@
 package server
 
-import "kalitka/server/internal/realtime"
+import (
+	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/realtime"
+)
 
-func buildHub(Dependencies, services) *realtime.Hub {
-	return &realtime.Hub{}
+func buildHub(dependencies Dependencies, services services) *realtime.Hub {
+	return realtime.NewHub(dependencies.DB, dependencies.Clock, realtime.Options{
+		DatabaseURL:  dependencies.Config.Database.URL,
+		Authenticate: services.auth.Authenticate,
+		Loaders: map[memberapi.ServerEventType]realtime.RecordLoader{
+			memberapi.ServerEventTypeAccrualCreated: services.billing.LoadEventRecord,
+		},
+		Timeouts: realtime.DefaultTimeouts,
+		Logger:   dependencies.Logger,
+	})
 }
