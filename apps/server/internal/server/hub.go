@@ -10,7 +10,8 @@ func buildHub(dependencies Dependencies, services services) *realtime.Hub {
 		DatabaseURL:  dependencies.Config.Database.URL,
 		Authenticate: services.auth.Authenticate,
 		Loaders: map[memberapi.ServerEventType]realtime.RecordLoader{
-			memberapi.ServerEventTypeAccrualCreated: services.billing.LoadEventRecord,
+			memberapi.ServerEventTypeAccrualCreated:     services.billing.LoadEventRecord,
+			memberapi.ServerEventTypeApplicationChanged: services.applications.LoadEventRecord,
 		},
 		Timeouts: realtime.DefaultTimeouts,
 		Logger:   dependencies.Logger,
