@@ -12,6 +12,7 @@ func buildHub(dependencies Dependencies, services services) *realtime.Hub {
 		Loaders: map[memberapi.ServerEventType]realtime.RecordLoader{
 			memberapi.ServerEventTypeAccrualCreated:     services.billing.LoadEventRecord,
 			memberapi.ServerEventTypeApplicationChanged: services.applications.LoadEventRecord,
+			memberapi.ServerEventTypeMessageCreated:     services.messages.LoadEventRecord,
 		},
 		Timeouts: realtime.DefaultTimeouts,
 		Logger:   dependencies.Logger,
