@@ -13,6 +13,7 @@ func buildHub(dependencies Dependencies, services services) *realtime.Hub {
 			memberapi.ServerEventTypeAccrualCreated:     services.billing.LoadEventRecord,
 			memberapi.ServerEventTypeApplicationChanged: services.applications.LoadEventRecord,
 			memberapi.ServerEventTypeMessageCreated:     services.messages.LoadEventRecord,
+			memberapi.ServerEventTypeVoteChanged:        services.votes.LoadEventRecord,
 		},
 		Timeouts: realtime.DefaultTimeouts,
 		Logger:   dependencies.Logger,
