@@ -3,7 +3,6 @@ package demo
 import (
 	"time"
 
-	"kalitka/server/internal/i18n"
 	"kalitka/server/internal/recordsapi"
 )
 
@@ -32,16 +31,18 @@ func buildBirchGrove(now time.Time) Association {
 			BankName: new(`АО "Демонстрационный банк"`), Bic: new("040699991"), CorrAccount: new("30101810900000000991"),
 			Phone: new("+7 900 000-00-01"), PaymentsCutoffDate: new(dates.getDay(-2)),
 		},
-		Accounts: []Account{{Email: "anna@example.com", Locale: i18n.English}},
 	}
 	association.addPlot("12", "600")
 	association.addPlot("47a", "800")
 	association.addPlot("8", "600")
+	association.addPlot("21", "600")
 	// Plots 31 and 32 have no owner, so that an applicant can claim them.
 	association.addPlot("31", "600")
 	association.addPlot("32", "650")
 	association.addMember("anna@example.com", "Anna Sokolova", "12", "47a")
 	association.addMember("maria@example.com", "Maria Volkova", "8")
+	association.addMember("boris@example.com", "Boris Lebedev", "21")
+	association.Members[len(association.Members)-1].CanVote = new(false)
 
 	association.addDocument("12", "Membership application", new(dates.getYearDay(-3, time.May, 14)))
 	association.addDocument("12", "Land register extract", nil)
@@ -52,6 +53,7 @@ func buildBirchGrove(now time.Time) Association {
 	addBirchGroveMembershipFees(&association, dates)
 	addBirchGroveElectricity(&association, dates)
 	addBirchGroveRoadRepair(&association, dates)
+	addBirchGroveActivity(&association, dates)
 	return association
 }
 

@@ -1,6 +1,7 @@
 package demo
 
 import (
+	"slices"
 	"time"
 
 	"kalitka/server/internal/clock"
@@ -35,6 +36,16 @@ func (c calendar) getMonthDay(monthOffset, day int) types.Date {
 // getYearDay returns a date in the year yearOffset years from this one.
 func (c calendar) getYearDay(yearOffset int, month time.Month, day int) types.Date {
 	return types.Date{Time: time.Date(c.now.Year()+yearOffset, month, day, 0, 0, 0, 0, time.UTC)}
+}
+
+// getTime returns a time of day on date.
+func (c calendar) getTime(date types.Date, hour, minute int) time.Time {
+	return time.Date(date.Year(), date.Month(), date.Day(), hour, minute, 0, 0, c.now.Location())
+}
+
+// getTimeToday returns a time of day today, or a moment ago if that time is still to come.
+func (c calendar) getTimeToday(hour, minute int) time.Time {
+	return slices.MinFunc([]time.Time{c.getTime(c.getDay(0), hour, minute), c.now.Add(-time.Minute)}, time.Time.Compare)
 }
 
 func addDays(date types.Date, dayCount int) types.Date {

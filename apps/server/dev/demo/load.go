@@ -10,7 +10,8 @@ import (
 	"kalitka/server/dev/apiclient"
 	"kalitka/server/internal/associations"
 	"kalitka/server/internal/audit"
-	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/convert"
+	"kalitka/server/internal/recordsapi"
 
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
@@ -23,14 +24,14 @@ const loadedAction = "demo.loaded"
 // Load stores the demo records once, through the APIs of the server that listens at baseURL.
 // Every step is idempotent, so an association whose load was interrupted is simply loaded again.
 func Load(ctx context.Context, db *gorm.DB, baseURL string) error {
-	group, groupContext := errgroup.WithContext(ctx)
+	var group errgroup.Group
 	for _, association := range BuildAssociations(time.Now()) {
 		loader := loader{
-			db: db.WithContext(groupContext), association: association,
+			db: db.WithContext(ctx), association: association,
 			board: apiclient.Client{BaseURL: baseURL, Token: association.GetAPIKey()},
 		}
 		group.Go(func() error {
-			if err := loader.loadOnce(groupContext); err != nil {
+			if err := loader.loadOnce(ctx); err != nil {
 				return fmt.Errorf("load association %q: %w", association.Slug, err)
 			}
 			return nil
@@ -39,7 +40,7 @@ func Load(ctx context.Context, db *gorm.DB, baseURL string) error {
 	return group.Wait()
 }
 
-// loader loads one association. It writes to db only what no API offers.
+// loader loads one association. It writes to db only what no API offers, such as a past date.
 type loader struct {
 	db          *gorm.DB
 	association Association
@@ -60,9 +61,12 @@ func (l loader) loadOnce(ctx context.Context) error {
 	}
 	// Accounts come after the records, so that nobody is mailed about them.
 	for _, account := range l.association.Accounts {
-		if err := l.signUp(ctx, account); err != nil {
-			return fmt.Errorf("sign up %s: %w", account.Email, err)
+		if err := l.loadAccount(ctx, account); err != nil {
+			return fmt.Errorf("load account %s: %w", account.Email, err)
 		}
+	}
+	if err := apiclient.PutBatch(ctx, l.board, "votes", l.association.Votes...); err != nil {
+		return err
 	}
 	return audit.Write(l.db, l.association.GetID(), loadedAction, struct{}{})
 }
@@ -86,15 +90,28 @@ func (l loader) putRecords(ctx context.Context) error {
 		func() error { return apiclient.PutBatch(ctx, l.board, "accruals", records.Accruals...) },
 		func() error { return apiclient.PutBatch(ctx, l.board, "payments", records.Payments...) },
 		func() error { return apiclient.PutBatch(ctx, l.board, "documents", records.Documents...) },
+		func() error { return apiclient.PutBatch(ctx, l.board, "meters", records.Meters...) },
+		func() error { return apiclient.PutBatch(ctx, l.board, "readings", records.Readings...) },
+		func() error { return apiclient.PutBatch(ctx, l.board, "news", records.News...) },
+		func() error {
+			return apiclient.PutBatch(ctx, l.board, "votes", convert.MapSlice(records.Votes, keepVoteOpen)...)
+		},
+		func() error {
+			return l.db.Exec("UPDATE associations SET about_updated_at = ? WHERE id = ?", records.AboutUpdatedAt, records.GetID()).Error
+		},
 	)
 }
 
-func (l loader) signUp(ctx context.Context, account Account) error {
-	visitor := apiclient.Client{BaseURL: l.board.BaseURL, AcceptLanguage: string(account.Locale)}
-	if err := visitor.Call(ctx, http.MethodPost, "/auth/signup", memberapi.SignUpRequest{Email: account.Email, Password: Password}, nil); err != nil {
-		return err
+// keepVoteOpen returns a closed vote as an open one, so that the accounts can cast their ballots first.
+func keepVoteOpen(vote recordsapi.VoteRecord) recordsapi.VoteRecord {
+	if vote.Status == recordsapi.VoteStatusClosed {
+		vote.Status, vote.ClosesAt = recordsapi.VoteStatusOpen, time.Now().AddDate(1, 0, 0)
 	}
-	return l.db.Exec("UPDATE users SET email_confirmed = true WHERE email = ?", account.Email).Error
+	return vote
+}
+
+func (l loader) selectRecord(table, externalID string) *gorm.DB {
+	return l.db.Table(table).Where("association_id = ? AND external_id = ?", l.association.GetID(), externalID)
 }
 
 // runSteps stops at the first step that fails.

@@ -3,7 +3,6 @@ package demo
 import (
 	"time"
 
-	"kalitka/server/internal/i18n"
 	"kalitka/server/internal/recordsapi"
 )
 
@@ -37,7 +36,6 @@ func buildRodnik(now time.Time) Association {
 			BankName: new(`ПАО "Учебный банк"`), Bic: new("040998992"), CorrAccount: new("30101810300000000992"),
 			Phone: new("+7 900 000-00-02"), PaymentsCutoffDate: new(dates.getDay(-1)),
 		},
-		Accounts: []Account{{Email: "galina@example.com", Locale: i18n.Russian}},
 	}
 	association.addPlot("12/1", "450")
 	association.addPlot("15-16", "1200")
@@ -51,6 +49,7 @@ func buildRodnik(now time.Time) Association {
 
 	addRodnikContributions(&association, dates)
 	addRodnikUtilities(&association, dates)
+	addRodnikActivity(&association, dates)
 	return association
 }
 

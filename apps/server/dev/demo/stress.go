@@ -3,7 +3,6 @@ package demo
 import (
 	"time"
 
-	"kalitka/server/internal/i18n"
 	"kalitka/server/internal/recordsapi"
 )
 
@@ -28,7 +27,6 @@ func buildStress(now time.Time) Association {
 			Bic:      new("040998992"), CorrAccount: new("30101810300000000992"),
 			Phone: new("+7 900 000-00-04, добавочный 1234"), PaymentsCutoffDate: new(dates.getDay(-30)),
 		},
-		Accounts: []Account{{Email: "stress@example.com", Locale: i18n.Russian}},
 	}
 	plotNumbers := []string{stressPlotNumber, "2", "10", "128а", "1024/17", "2045-2046-2047 (северный массив)"}
 	for _, number := range plotNumbers {
@@ -37,6 +35,7 @@ func buildStress(now time.Time) Association {
 	association.addMember("stress@example.com", "Преображенская-Воскресенская Аполлинария Максимилиановна", plotNumbers...)
 	association.addDocument(stressPlotNumber, "Нотариально заверенная копия свидетельства о праве на наследство по закону на земельный участок и садовый дом", nil)
 	addStressAccruals(&association, dates)
+	addStressActivity(&association, dates)
 	return association
 }
 
