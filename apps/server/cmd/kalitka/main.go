@@ -13,11 +13,14 @@ import (
 	"kalitka/server/migrations"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9/logging"
 	"github.com/spf13/cobra"
 	"gorm.io/gorm"
 )
 
 func main() {
+	// go-redis would print each failed dial as plain text. Its callers log the failure.
+	logging.Disable()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := newRootCommand().ExecuteContext(ctx)
 	stop()

@@ -9,6 +9,7 @@ import (
 
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/config"
+	"kalitka/server/internal/mail"
 	"kalitka/server/internal/server"
 	"kalitka/server/migrations"
 
@@ -29,13 +30,13 @@ func newServeCommand() *cobra.Command {
 				return err
 			}
 			return runWithDatabase(command.Context(), func(db *gorm.DB) error {
-				return runServer(command.Context(), settings, db)
+				return runServer(command.Context(), settings, db, slog.New(slog.NewJSONHandler(command.OutOrStdout(), nil)))
 			})
 		},
 	}
 }
 
-func runServer(ctx context.Context, settings config.Config, db *gorm.DB) error {
+func runServer(ctx context.Context, settings config.Config, db *gorm.DB, logger *slog.Logger) error {
 	pool, err := db.DB()
 	if err != nil {
 		return err
@@ -43,11 +44,16 @@ func runServer(ctx context.Context, settings config.Config, db *gorm.DB) error {
 	if err := migrations.CheckCurrent(ctx, pool); err != nil {
 		return err
 	}
+	mailer, err := mail.NewSMTPMailer(settings.SMTP)
+	if err != nil {
+		return err
+	}
 	instance, err := server.New(server.Dependencies{
 		Config:       settings,
 		DB:           db,
 		Clock:        clock.System{},
-		Logger:       slog.New(slog.NewJSONHandler(os.Stdout, nil)),
+		Logger:       logger,
+		Mailer:       mailer,
 		PasswordCost: bcrypt.DefaultCost,
 	})
 	if err != nil {

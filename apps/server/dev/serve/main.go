@@ -2,17 +2,20 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
-	"maps"
 	"net"
 	"os"
 	"os/signal"
 	"path/filepath"
+	"strconv"
 	"syscall"
 
+	"github.com/alicebob/miniredis/v2"
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9/logging"
 	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/sync/errgroup"
 
@@ -20,10 +23,12 @@ import (
 	"kalitka/server/dev/devdatabase"
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/config"
+	"kalitka/server/internal/mail"
 	"kalitka/server/internal/server"
 )
 
 func main() {
+	logging.Disable()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := run(ctx)
 	stop()
@@ -34,50 +39,89 @@ func main() {
 }
 
 func run(ctx context.Context) error {
-	settings, err := loadSettings()
+	httpAddress := cmp.Or(os.Getenv("HTTP_ADDRESS"), ":8080")
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", httpAddress)
+	if err != nil {
+		return fmt.Errorf("listen on HTTP_ADDRESS %s: %w", httpAddress, err)
+	}
+	listenAddress := listener.Addr().(*net.TCPAddr)
+	redisURL := os.Getenv("REDIS_URL")
+	if redisURL == "" {
+		store, err := miniredis.Run()
+		if err != nil {
+			return fmt.Errorf("start miniredis: %w", err)
+		}
+		defer store.Close()
+		go expireKeys(ctx, store)
+		redisURL = "redis://" + store.Addr()
+	}
+	publicURL := "http://" + net.JoinHostPort(findReachableHost(listenAddress), strconv.Itoa(listenAddress.Port))
+	dependencies, err := buildDependencies(ctx, publicURL, redisURL)
 	if err != nil {
 		return err
 	}
-	db, err := devdatabase.Open(ctx, settings.Database.URL)
+	instance, err := server.New(dependencies)
 	if err != nil {
 		return err
-	}
-	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: slog.LevelWarn}))
-	instance, err := server.New(server.Dependencies{Config: settings, DB: db, Clock: clock.System{}, Logger: logger, PasswordCost: bcrypt.DefaultCost})
-	if err != nil {
-		return err
-	}
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.HTTPAddress)
-	if err != nil {
-		return fmt.Errorf("listen on HTTP_ADDRESS %s: %w", settings.HTTPAddress, err)
 	}
 	group, groupContext := errgroup.WithContext(ctx)
 	group.Go(func() error { return instance.Run(groupContext, listener) })
 	group.Go(func() error {
-		if err := demo.Load(groupContext, db, fmt.Sprintf("http://127.0.0.1:%d", listener.Addr().(*net.TCPAddr).Port)); err != nil {
+		if err := demo.Load(groupContext, dependencies.DB, getLocalURL(listenAddress)); err != nil {
 			return fmt.Errorf("load demo records: %w", err)
 		}
-		fmt.Printf("The API is ready at %s. Test logins: apps/server/dev/README.md\n", settings.PublicURL)
+		fmt.Printf("The API is ready at %s. Test logins: apps/server/dev/README.md\n", dependencies.Config.PublicURL)
 		return nil
 	})
 	return group.Wait()
 }
 
-func loadSettings() (config.Config, error) {
+func buildDependencies(ctx context.Context, publicURL, redisURL string) (server.Dependencies, error) {
+	settings, err := loadSettings(publicURL, redisURL)
+	if err != nil {
+		return server.Dependencies{}, err
+	}
+	var mailer mail.Mailer = consoleMailer{}
+	if os.Getenv("SMTP_HOST") != "" {
+		if mailer, err = mail.NewSMTPMailer(settings.SMTP); err != nil {
+			return server.Dependencies{}, err
+		}
+	}
+	db, err := devdatabase.Open(ctx, settings.Database.URL)
+	if err != nil {
+		return server.Dependencies{}, err
+	}
+	return server.Dependencies{
+		Config: settings, DB: db, Clock: clock.System{}, Mailer: mailer, PasswordCost: bcrypt.DefaultCost,
+		Logger: slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: slog.LevelWarn})),
+	}, nil
+}
+
+func loadSettings(publicURL, redisURL string) (config.Config, error) {
 	storageDirectory, err := filepath.Abs(".dev-storage")
 	if err != nil {
 		return config.Config{}, err
 	}
-	environment := map[string]string{
+	environment := env.ToMap(os.Environ())
+	for name, defaultValue := range map[string]string{
 		"DATABASE_URL": devdatabase.DefaultURL,
-		"REDIS_URL":    "redis://localhost",
+		"REDIS_URL":    redisURL,
 		"JWT_SECRET":   "dev-secret-that-protects-only-demo-records",
-		"PUBLIC_URL":   "http://localhost:8080",
+		"PUBLIC_URL":   publicURL,
 		"STORAGE_URL":  "file://" + filepath.ToSlash(storageDirectory),
 		"SMTP_HOST":    "unused",
-		"MAIL_FROM":    "kalitka@example.com",
+		"MAIL_FROM":    "Kalitka <kalitka@example.com>",
 		"CORS_ORIGINS": "*",
+	} {
+		environment[name] = cmp.Or(environment[name], defaultValue)
 	}
-	maps.Copy(environment, env.ToMap(os.Environ()))
 	return config.Parse(environment)
+}
+
+// getLocalURL returns the URL at which this process reaches its own listener.
+func getLocalURL(listenAddress *net.TCPAddr) string {
+	if listenAddress.IP.IsUnspecified() {
+		return fmt.Sprintf("http://127.0.0.1:%d", listenAddress.Port)
+	}
+	return "http://" + listenAddress.String()
 }

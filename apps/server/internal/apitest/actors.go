@@ -1,9 +1,12 @@
 package apitest
 
 import (
+	"encoding/binary"
 	"maps"
 	"net/http"
+	"net/netip"
 	"slices"
+	"sync/atomic"
 
 	"kalitka/server/internal/associations"
 	"kalitka/server/internal/memberapi"
@@ -15,6 +18,8 @@ import (
 
 // Password is the password of every user that SignUp creates.
 const Password = "correct horse"
+
+var signUpCount atomic.Uint32
 
 // Board is an association's records platform.
 type Board struct {
@@ -34,7 +39,12 @@ func (s *Server) CreateBoard() *Board {
 // SignUp creates a user whose e-mail is not confirmed.
 func (s *Server) SignUp(email string) *Client {
 	s.tb.Helper()
-	session := Decode[memberapi.Session](s.NewClient("").Post("/auth/signup", Object{"email": email, "password": Password}))
+	// Each user has an IP address of their own, so that a test can create more than the limit for one.
+	var address [4]byte
+	binary.BigEndian.PutUint32(address[:], signUpCount.Add(1))
+	address[0] = 10
+	client := s.NewClient("").WithHeader("X-Forwarded-For", netip.AddrFrom4(address).String())
+	session := Decode[memberapi.Session](client.Post("/auth/signup", Object{"email": email, "password": Password}))
 	return s.NewClient(session.Token)
 }
 

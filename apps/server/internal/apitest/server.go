@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net"
+	"sync"
 	"sync/atomic"
 	"testing"
 
@@ -12,6 +13,7 @@ import (
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/server"
 
+	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
@@ -24,8 +26,12 @@ type Server struct {
 	DB           *gorm.DB
 	Clock        *Clock
 	Dependencies server.Dependencies
+	Redis        *miniredis.Miniredis
+	Mailbox      *Mailbox
 	tb           testing.TB
 
+	instance       *server.Server
+	stop           func()
 	statementCount *atomic.Int64
 }
 
@@ -33,27 +39,32 @@ type Server struct {
 type Option func(*server.Dependencies)
 
 // StartServer starts an instance on a new database, and stops it when the test ends.
+// It runs no job until StartJobs.
 func StartServer(tb testing.TB, options ...Option) *Server {
 	tb.Helper()
-	return startInstance(tb, server.Dependencies{
+	redis := miniredis.RunT(tb)
+	return startInstance(tb, redis, server.Dependencies{
 		Config: config.Config{
-			Database:  config.Database{URL: CreateDatabase(tb)},
-			Storage:   config.Storage{URL: "file://" + tb.TempDir()},
-			JWTSecret: "test-secret-of-at-least-32-bytes!",
+			Database:       config.Database{URL: CreateDatabase(tb)},
+			Storage:        config.Storage{URL: "file://" + tb.TempDir()},
+			JWTSecret:      "test-secret-of-at-least-32-bytes!",
+			RedisURL:       "redis://" + redis.Addr(),
+			TrustedProxies: []config.IPRange{{IP: net.IPv4(127, 0, 0, 1), Mask: net.CIDRMask(32, 32)}},
 		},
 		Clock:        &Clock{},
 		Logger:       slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Mailer:       &Mailbox{},
 		PasswordCost: bcrypt.MinCost,
 	}, options)
 }
 
-// StartSecondInstance starts another instance that shares this one's database, storage and clock.
+// StartSecondInstance starts another instance that shares this one's database, storage, Redis, mailer and clock.
 func (s *Server) StartSecondInstance(options ...Option) *Server {
 	s.tb.Helper()
-	return startInstance(s.tb, s.Dependencies, options)
+	return startInstance(s.tb, s.Redis, s.Dependencies, options)
 }
 
-func startInstance(tb testing.TB, dependencies server.Dependencies, options []Option) *Server {
+func startInstance(tb testing.TB, redis *miniredis.Miniredis, dependencies server.Dependencies, options []Option) *Server {
 	tb.Helper()
 	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(tb, err)
@@ -69,16 +80,35 @@ func startInstance(tb testing.TB, dependencies server.Dependencies, options []Op
 	instance, err := server.New(dependencies)
 	require.NoError(tb, err)
 
-	ctx, cancel := context.WithCancel(context.Background())
-	result := make(chan error)
-	go func() { result <- instance.Run(ctx, listener) }()
-	tb.Cleanup(func() {
-		cancel()
-		assert.NoError(tb, <-result)
-		assert.NoError(tb, database.Close(db))
-	})
+	tb.Cleanup(func() { assert.NoError(tb, database.Close(db)) })
+	stop := runInBackground(tb, func(ctx context.Context) error { return instance.Serve(ctx, listener) })
+	mailbox, _ := dependencies.Mailer.(*Mailbox)
 	return &Server{
 		URL: dependencies.Config.PublicURL, DB: db, Clock: dependencies.Clock.(*Clock),
-		Dependencies: dependencies, tb: tb, statementCount: statementCount,
+		Dependencies: dependencies, Redis: redis, Mailbox: mailbox,
+		tb: tb, instance: instance, stop: stop, statementCount: statementCount,
 	}
+}
+
+// StartJobs runs the instance's job worker until the test ends.
+func (s *Server) StartJobs() {
+	runInBackground(s.tb, s.instance.GetWorker().Run)
+}
+
+// Stop shuts HTTP down as a signal does, and returns when the requests in flight have finished.
+func (s *Server) Stop() {
+	s.stop()
+}
+
+// runInBackground calls run until the returned function is called or the test ends.
+func runInBackground(tb testing.TB, run func(ctx context.Context) error) (stop func()) {
+	ctx, cancel := context.WithCancel(context.Background())
+	result := make(chan error)
+	go func() { result <- run(ctx) }()
+	stop = sync.OnceFunc(func() {
+		cancel()
+		assert.NoError(tb, <-result)
+	})
+	tb.Cleanup(stop)
+	return stop
 }

@@ -33,3 +33,24 @@ func (h MemberHandlers) GetAccount(ctx context.Context, _ memberapi.GetAccountRe
 	account, err := h.Service.GetAccount(ctx, principal.GetUser(ctx))
 	return memberapi.GetAccount200JSONResponse(account), err
 }
+
+// UpdateAccount handles PATCH /me.
+func (h MemberHandlers) UpdateAccount(ctx context.Context, request memberapi.UpdateAccountRequestObject) (memberapi.UpdateAccountResponseObject, error) {
+	account, err := h.Service.UpdateAccount(ctx, principal.GetUser(ctx), *request.Body)
+	return memberapi.UpdateAccount200JSONResponse(account), err
+}
+
+// DeleteAccount handles DELETE /me.
+func (h MemberHandlers) DeleteAccount(ctx context.Context, request memberapi.DeleteAccountRequestObject) (memberapi.DeleteAccountResponseObject, error) {
+	return memberapi.DeleteAccount204Response{}, h.Service.DeleteAccount(ctx, principal.GetUser(ctx).ID, request.Body.Password)
+}
+
+// RequestPasswordReset handles POST /auth/reset.
+func (h MemberHandlers) RequestPasswordReset(ctx context.Context, request memberapi.RequestPasswordResetRequestObject) (memberapi.RequestPasswordResetResponseObject, error) {
+	return memberapi.RequestPasswordReset202Response{}, h.Service.RequestPasswordReset(ctx, request.Body.Email)
+}
+
+// ResendConfirmation handles POST /auth/confirmation.
+func (h MemberHandlers) ResendConfirmation(ctx context.Context, _ memberapi.ResendConfirmationRequestObject) (memberapi.ResendConfirmationResponseObject, error) {
+	return memberapi.ResendConfirmation202Response{}, h.Service.ResendConfirmation(ctx, principal.GetUser(ctx).ID)
+}

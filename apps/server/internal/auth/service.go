@@ -1,9 +1,10 @@
-// Package auth holds users, their passwords and their sessions.
+// Package auth holds users, their passwords, their sessions and the links that are mailed to them.
 package auth
 
 import (
 	"crypto/rand"
 	"fmt"
+	"runtime"
 	"time"
 
 	"kalitka/server/internal/clock"
@@ -11,6 +12,7 @@ import (
 
 	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 )
 
@@ -29,6 +31,8 @@ type User struct {
 type Options struct {
 	JWTSecret    []byte
 	PasswordCost int
+	// PublicURL is the base of mailed links.
+	PublicURL string
 }
 
 // Service signs users up, in and out.
@@ -37,7 +41,8 @@ type Service struct {
 	clock   clock.Clock
 	options Options
 	// dummyHash is compared for an unknown e-mail, so that timing does not reveal which accounts exist.
-	dummyHash []byte
+	dummyHash string
+	hashSlots *semaphore.Weighted
 }
 
 // NewService returns a Service on db.
@@ -46,5 +51,6 @@ func NewService(db *gorm.DB, clock clock.Clock, options Options) (*Service, erro
 	if err != nil {
 		return nil, fmt.Errorf("hash dummy password at cost %d: %w", options.PasswordCost, err)
 	}
-	return &Service{db: db, clock: clock, options: options, dummyHash: dummyHash}, nil
+	hashSlots := semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2)))
+	return &Service{db: db, clock: clock, options: options, dummyHash: string(dummyHash), hashSlots: hashSlots}, nil
 }

@@ -10,6 +10,7 @@ import (
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/principal"
+	"kalitka/server/internal/ratelimit"
 	"kalitka/server/internal/realtime"
 	"kalitka/server/internal/register"
 
@@ -84,10 +85,34 @@ func (s *Service) SignOut(ctx context.Context, user principal.User) error {
 	})
 }
 
+// DeleteExpiredRows removes the sessions, link tokens and rate limit attempts that have expired.
+func (s *Service) DeleteExpiredRows(ctx context.Context) error {
+	db, now := s.db.WithContext(ctx), s.clock.Now()
+	if err := db.Where("expires_at <= ?", now).Delete(&Session{}).Error; err != nil {
+		return fmt.Errorf("delete expired sessions: %w", err)
+	}
+	if err := db.Where("expires_at <= ?", now).Delete(&LinkToken{}).Error; err != nil {
+		return fmt.Errorf("delete expired link tokens: %w", err)
+	}
+	return ratelimit.DeleteExpiredAttempts(db, now)
+}
+
+// revokeSessions deletes every session of a locked user, and closes their sockets.
+func revokeSessions(tx *gorm.DB, userID uuid.UUID) error {
+	var sessionIDs []uuid.UUID
+	if err := tx.Raw("DELETE FROM sessions WHERE user_id = ? RETURNING id", userID).Scan(&sessionIDs).Error; err != nil {
+		return fmt.Errorf("delete sessions of user %s: %w", userID, err)
+	}
+	return realtime.PublishRevocation(tx, sessionIDs)
+}
+
 func (s *Service) issueSession(ctx context.Context, user User) (IssuedSession, error) {
 	session := Session{ID: database.NewID(), UserID: user.ID, ExpiresAt: s.clock.Now().Add(sessionLifetime)}
 	var issued IssuedSession
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := lockVerifiedUser(tx, user); err != nil {
+			return err
+		}
 		if issued.RegisterMatch, err = register.LinkUser(tx, user.ID); err != nil {
 			return err
 		}

@@ -9,9 +9,7 @@ import (
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/emailaddress"
 	"kalitka/server/internal/i18n"
-	"kalitka/server/internal/validation"
 
-	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -21,26 +19,26 @@ var (
 	errEmailTaken         = apperror.NewFieldError("email", "email_taken")
 )
 
-// SignUp creates a user and a session. A repeat with the same password signs in, because on a weak
-// signal the first response may be lost.
+// SignUp creates a user, a confirmation mail and a session. A repeat with the same password signs
+// in, because on a weak signal the first response may be lost.
 func (s *Service) SignUp(ctx context.Context, email, password string, locale i18n.Locale) (IssuedSession, error) {
 	email, err := emailaddress.Normalize(email)
 	if err != nil {
 		return IssuedSession{}, err
 	}
-	passwordHash, err := bcrypt.GenerateFromPassword([]byte(password), s.options.PasswordCost)
+	passwordHash, err := s.hashPassword(ctx, password)
 	if err != nil {
-		return IssuedSession{}, fmt.Errorf("hash password: %w", err)
+		return IssuedSession{}, err
 	}
 	user := User{
-		ID: database.NewID(), Email: email, PasswordHash: string(passwordHash),
+		ID: database.NewID(), Email: email, PasswordHash: passwordHash,
 		NotificationsEnabled: true, Locale: locale, CreatedAt: s.clock.Now(),
 	}
-	result := s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&user)
-	if result.Error != nil {
-		return IssuedSession{}, fmt.Errorf("create user: %w", result.Error)
+	isCreated, err := s.createUser(ctx, user)
+	if err != nil {
+		return IssuedSession{}, err
 	}
-	if result.RowsAffected == 1 {
+	if isCreated {
 		return s.issueSession(ctx, user)
 	}
 	session, err := s.SignIn(ctx, email, password)
@@ -50,8 +48,36 @@ func (s *Service) SignUp(ctx context.Context, email, password string, locale i18
 	return session, err
 }
 
+// createUser reports false if the e-mail is taken.
+func (s *Service) createUser(ctx context.Context, user User) (isCreated bool, err error) {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&user)
+		if isCreated = result.RowsAffected == 1; !isCreated {
+			return result.Error
+		}
+		err := s.queueLinkMail(tx, emailConfirmation, user.Email)
+		// Only a deleted account can have used up the limit. The new one can ask for the mail later.
+		if clientError, ok := errors.AsType[*apperror.Error](err); ok && clientError.Kind == apperror.RateLimited {
+			return nil
+		}
+		return err
+	})
+	if err != nil {
+		return false, fmt.Errorf("create user: %w", err)
+	}
+	return isCreated, nil
+}
+
 // SignIn checks the password and starts a session.
 func (s *Service) SignIn(ctx context.Context, email, password string) (IssuedSession, error) {
+	session, err := s.verifyAndIssueSession(ctx, email, password)
+	if errors.Is(err, errWrongPassword) {
+		return IssuedSession{}, errInvalidCredentials
+	}
+	return session, err
+}
+
+func (s *Service) verifyAndIssueSession(ctx context.Context, email, password string) (IssuedSession, error) {
 	email, err := emailaddress.Normalize(email)
 	if err != nil {
 		return IssuedSession{}, err
@@ -59,19 +85,12 @@ func (s *Service) SignIn(ctx context.Context, email, password string) (IssuedSes
 	var user User
 	err = s.db.WithContext(ctx).Where("email = ?", email).Take(&user).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		_ = isPasswordCorrect(s.dummyHash, password)
-		return IssuedSession{}, errInvalidCredentials
-	}
-	if err != nil {
+		user = User{Email: email, PasswordHash: s.dummyHash}
+	} else if err != nil {
 		return IssuedSession{}, fmt.Errorf("load user by e-mail: %w", err)
 	}
-	if !isPasswordCorrect([]byte(user.PasswordHash), password) {
-		return IssuedSession{}, errInvalidCredentials
+	if err := s.verifyPassword(ctx, user, password); err != nil {
+		return IssuedSession{}, err
 	}
 	return s.issueSession(ctx, user)
-}
-
-// isPasswordCorrect also checks the length, because bcrypt ignores bytes past its limit.
-func isPasswordCorrect(passwordHash []byte, password string) bool {
-	return bcrypt.CompareHashAndPassword(passwordHash, []byte(password)) == nil && len(password) <= validation.MaxPasswordBytes
 }

@@ -10,6 +10,7 @@ import (
 	"kalitka/server/internal/convert"
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/notifications"
 	"kalitka/server/internal/realtime"
 	"kalitka/server/internal/recordsapi"
 	"kalitka/server/internal/register"
@@ -39,6 +40,9 @@ func (s *Service) PutAccruals(ctx context.Context, associationID uuid.UUID, item
 			return err
 		}
 		if err := storeAccruals(tx, changes, plotIDs); err != nil {
+			return err
+		}
+		if err := notifications.QueueAccrualDigests(tx, associationID, getNewIDs(changes), s.clock.Now()); err != nil {
 			return err
 		}
 		return publishAccruals(tx, associationID, changes, plotIDs, previousPlotIDs)
@@ -122,6 +126,16 @@ func BuildAccrualTerms(item recordsapi.AccrualRecord, plotID uuid.UUID) AccrualT
 			return memberapi.FormulaInput{Label: input.Label, Value: input.Value, Unit: convert.GetOrDefault(input.Unit, "")}
 		}),
 	}
+}
+
+func getNewIDs(changes []accrualChange) []uuid.UUID {
+	var ids []uuid.UUID
+	for _, change := range changes {
+		if change.IsNew {
+			ids = append(ids, change.Record.ID)
+		}
+	}
+	return ids
 }
 
 func publishAccruals(tx *gorm.DB, associationID uuid.UUID, changes []accrualChange, plotIDs, previousPlotIDs []uuid.UUID) error {

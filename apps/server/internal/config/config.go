@@ -2,16 +2,25 @@
 package config
 
 import (
+	"errors"
 	"fmt"
-	"net/netip"
+	"net/mail"
 	"net/url"
 	"slices"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 )
 
 const minSecretBytes = 32
+
+// The values of SMTP_TLS.
+const (
+	TLSStart    = "starttls"
+	TLSImplicit = "implicit"
+	TLSNone     = "none"
+)
 
 // Database holds the only setting that the administrative commands need.
 type Database struct {
@@ -41,12 +50,12 @@ type Config struct {
 	Database       Database
 	Storage        Storage
 	SMTP           SMTP
-	RedisURL       string         `env:"REDIS_URL,notEmpty"`
-	JWTSecret      string         `env:"JWT_SECRET,notEmpty"`
-	PublicURL      string         `env:"PUBLIC_URL,notEmpty"`
-	HTTPAddress    string         `env:"HTTP_ADDRESS" envDefault:":8080"`
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
-	CORSOrigins    []string       `env:"CORS_ORIGINS"`
+	RedisURL       string    `env:"REDIS_URL,notEmpty"`
+	JWTSecret      string    `env:"JWT_SECRET,notEmpty"`
+	PublicURL      string    `env:"PUBLIC_URL,notEmpty"`
+	HTTPAddress    string    `env:"HTTP_ADDRESS" envDefault:":8080"`
+	TrustedProxies []IPRange `env:"TRUSTED_PROXIES"`
+	CORSOrigins    []string  `env:"CORS_ORIGINS"`
 }
 
 // Parse reads and checks the settings in environment.
@@ -58,8 +67,18 @@ func Parse(environment map[string]string) (Config, error) {
 	if len(settings.JWTSecret) < minSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(settings.JWTSecret), minSecretBytes)
 	}
-	if !slices.Contains([]string{"starttls", "implicit", "none"}, settings.SMTP.TLS) {
+	if !slices.Contains([]string{TLSStart, TLSImplicit, TLSNone}, settings.SMTP.TLS) {
 		return Config{}, fmt.Errorf("SMTP_TLS is %q, expected starttls, implicit or none", settings.SMTP.TLS)
+	}
+	if _, err := mail.ParseAddress(settings.SMTP.From); err != nil {
+		return Config{}, fmt.Errorf("MAIL_FROM is %q, expected an address such as Kalitka <noreply@example.com>", settings.SMTP.From)
+	}
+	// The parser's error can quote the URL, and so its password.
+	if _, err := redis.ParseURL(settings.RedisURL); err != nil {
+		return Config{}, errors.New("REDIS_URL is malformed, expected a URL such as redis://:password@host:6379/0")
+	}
+	for index, origin := range settings.CORSOrigins {
+		settings.CORSOrigins[index] = strings.TrimRight(strings.TrimSpace(origin), "/")
 	}
 	publicURL, err := url.Parse(settings.PublicURL)
 	if err != nil || publicURL.Host == "" || (publicURL.Scheme != "http" && publicURL.Scheme != "https") {

@@ -10,6 +10,7 @@ import (
 	"kalitka/server/internal/apperror"
 	"kalitka/server/internal/files"
 	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/notifications"
 	"kalitka/server/internal/principal"
 	"kalitka/server/internal/realtime"
 	"kalitka/server/internal/register"
@@ -115,6 +116,9 @@ func (s *Service) storeReply(tx *gorm.DB, sender Participant, thread Thread, dra
 	// The user could not open the thread, and the board would believe that it has answered.
 	if entryCount == 0 {
 		return Message{}, errAuthorLeft
+	}
+	if err := notifications.QueueBoardReply(tx, thread.UserID, thread.ID, s.clock.Now()); err != nil {
+		return Message{}, err
 	}
 	return s.appendMessage(tx, sender, thread, draft)
 }

@@ -37,18 +37,7 @@ type (
 	votesRecords        = votes.RecordsHandlers
 )
 
-// The pending types stand for operations that have no handler yet.
-type (
-	pendingMember struct {
-		memberapi.StrictServerInterface
-	}
-	pendingRecords struct {
-		recordsapi.StrictServerInterface
-	}
-)
-
 type memberHandlers struct {
-	pendingMember
 	applicationsMember
 	associationsMember
 	authMember
@@ -61,7 +50,6 @@ type memberHandlers struct {
 }
 
 type recordsHandlers struct {
-	pendingRecords
 	applicationsRecords
 	associationsRecords
 	billingRecords

@@ -3,7 +3,9 @@ package server
 import (
 	"net/http"
 
+	"kalitka/server/internal/auth"
 	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/ratelimit"
 	"kalitka/server/internal/recordsapi"
 
 	"github.com/labstack/echo/v5"
@@ -17,15 +19,22 @@ var publicRoutes = []string{
 	"GET /readyz",
 	"GET /ws",
 	"GET /files/:id/:name",
+	"GET /reset-password",
+	"POST /reset-password",
+	"GET /confirm-email",
+	"POST /confirm-email",
+	"POST /request-reset",
 }
 
-func buildRouter(dependencies Dependencies, services services) http.Handler {
-	router := echo.NewWithConfig(echo.Config{Logger: dependencies.Logger, HTTPErrorHandler: writeError})
+func buildRouter(dependencies Dependencies, services services, ipLimiter *ratelimit.IPLimiter) http.Handler {
+	router := echo.NewWithConfig(echo.Config{
+		Logger: dependencies.Logger, HTTPErrorHandler: writeError, IPExtractor: buildIPExtractor(dependencies.Config.TrustedProxies),
+	})
 	router.Use(logRequests(dependencies.Logger), middleware.Recover(), setSecurityHeaders)
 	if origins := dependencies.Config.CORSOrigins; len(origins) > 0 {
 		router.Use(middleware.CORS(origins...))
 	}
-	router.Use(guardRoutes(services))
+	router.Use(limitAuthRequests(ipLimiter), guardRoutes(services))
 
 	memberapi.RegisterHandlers(router, memberapi.NewStrictHandler(buildMemberHandlers(services), []memberapi.StrictMiddlewareFunc{checkRules}))
 	recordsapi.RegisterHandlers(router, recordsapi.NewStrictHandler(buildRecordsHandlers(services), []recordsapi.StrictMiddlewareFunc{checkRules}))
@@ -38,6 +47,12 @@ func buildRouter(dependencies Dependencies, services services) http.Handler {
 	})
 	router.GET("/ws", services.hub.ServeSocket)
 	router.GET("/files/:id/:name", services.files.ServeFile)
+	pages := auth.PageHandlers{Service: services.auth, ClassifyError: classifyError}
+	router.GET("/reset-password", pages.ShowResetForm)
+	router.POST("/reset-password", pages.SubmitResetForm)
+	router.GET("/confirm-email", pages.ShowConfirmationForm)
+	router.POST("/confirm-email", pages.SubmitConfirmationForm)
+	router.POST("/request-reset", pages.SubmitResetRequest)
 	return router
 }
 

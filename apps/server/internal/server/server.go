@@ -12,7 +12,11 @@ import (
 
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/config"
+	"kalitka/server/internal/jobs"
+	"kalitka/server/internal/mail"
+	"kalitka/server/internal/ratelimit"
 
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 )
@@ -30,27 +34,51 @@ type Dependencies struct {
 	DB           *gorm.DB
 	Clock        clock.Clock
 	Logger       *slog.Logger
+	Mailer       mail.Mailer
 	PasswordCost int
 }
 
 // Server serves both APIs and runs the background work.
 type Server struct {
-	handler  http.Handler
-	services services
-	logger   *slog.Logger
+	handler   http.Handler
+	services  services
+	ipLimiter *ratelimit.IPLimiter
+	worker    jobs.Worker
+	logger    *slog.Logger
 }
 
-// New builds a Server. Nothing runs until Run.
+// New builds a Server. Nothing runs or connects to Redis until Run.
 func New(dependencies Dependencies) (*Server, error) {
+	redisOptions, err := redis.ParseURL(dependencies.Config.RedisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
 	services, err := buildServices(dependencies)
 	if err != nil {
 		return nil, err
 	}
-	return &Server{handler: buildRouter(dependencies, services), services: services, logger: dependencies.Logger}, nil
+	ipLimiter := ratelimit.NewIPLimiter(*redisOptions, dependencies.Logger)
+	return &Server{
+		handler: buildRouter(dependencies, services, ipLimiter), services: services, ipLimiter: ipLimiter,
+		worker: buildWorker(dependencies, services, redisOptions), logger: dependencies.Logger,
+	}, nil
 }
 
-// Run serves on listener until ctx ends, and then lets the requests in flight finish.
+// Run runs Serve and the job worker until ctx ends or one of them fails.
 func (s *Server) Run(ctx context.Context, listener net.Listener) error {
+	group, groupContext := errgroup.WithContext(ctx)
+	group.Go(func() error { return s.Serve(groupContext, listener) })
+	group.Go(func() error { return s.worker.Run(groupContext) })
+	return group.Wait()
+}
+
+// GetWorker returns the worker with every job of the server.
+func (s *Server) GetWorker() jobs.Worker {
+	return s.worker
+}
+
+// Serve serves HTTP and sockets on listener until ctx ends, and then lets the requests in flight finish.
+func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	httpServer := &http.Server{
 		Handler:           s.handler,
 		ReadHeaderTimeout: readHeaderTimeout,
@@ -73,5 +101,5 @@ func (s *Server) Run(ctx context.Context, listener net.Listener) error {
 		defer cancel()
 		return httpServer.Shutdown(shutdownContext)
 	})
-	return group.Wait()
+	return errors.Join(group.Wait(), s.ipLimiter.Close())
 }

@@ -9,6 +9,7 @@ import (
 	"kalitka/server/internal/messages"
 	"kalitka/server/internal/meters"
 	"kalitka/server/internal/news"
+	"kalitka/server/internal/notifications"
 	"kalitka/server/internal/realtime"
 	"kalitka/server/internal/register"
 	"kalitka/server/internal/storage"
@@ -16,22 +17,25 @@ import (
 )
 
 type services struct {
-	applications *applications.Service
-	associations *associations.Service
-	auth         *auth.Service
-	billing      *billing.Service
-	files        *files.Service
-	messages     *messages.Service
-	meters       *meters.Service
-	news         *news.Service
-	register     *register.Service
-	votes        *votes.Service
-	hub          *realtime.Hub
+	applications  *applications.Service
+	associations  *associations.Service
+	auth          *auth.Service
+	billing       *billing.Service
+	files         *files.Service
+	messages      *messages.Service
+	meters        *meters.Service
+	news          *news.Service
+	notifications *notifications.Service
+	register      *register.Service
+	votes         *votes.Service
+	hub           *realtime.Hub
 }
 
 func buildServices(dependencies Dependencies) (services, error) {
 	db, clock, settings := dependencies.DB, dependencies.Clock, dependencies.Config
-	authService, err := auth.NewService(db, clock, auth.Options{JWTSecret: []byte(settings.JWTSecret), PasswordCost: dependencies.PasswordCost})
+	authService, err := auth.NewService(db, clock, auth.Options{
+		JWTSecret: []byte(settings.JWTSecret), PasswordCost: dependencies.PasswordCost, PublicURL: settings.PublicURL,
+	})
 	if err != nil {
 		return services{}, err
 	}
@@ -40,16 +44,17 @@ func buildServices(dependencies Dependencies) (services, error) {
 		return services{}, err
 	}
 	built := services{
-		applications: applications.NewService(db, clock),
-		associations: associations.NewService(db, clock),
-		auth:         authService,
-		billing:      billing.NewService(db, clock),
-		files:        files.NewService(db, clock, files.Options{Storage: fileStorage, PublicURL: settings.PublicURL, Secret: []byte(settings.JWTSecret)}),
-		messages:     messages.NewService(db, clock),
-		meters:       meters.NewService(db, clock),
-		news:         news.NewService(db, clock),
-		register:     register.NewService(db, clock),
-		votes:        votes.NewService(db, clock),
+		applications:  applications.NewService(db, clock),
+		associations:  associations.NewService(db, clock),
+		auth:          authService,
+		billing:       billing.NewService(db, clock),
+		files:         files.NewService(db, clock, files.Options{Storage: fileStorage, PublicURL: settings.PublicURL, Secret: []byte(settings.JWTSecret)}),
+		messages:      messages.NewService(db, clock),
+		meters:        meters.NewService(db, clock),
+		news:          news.NewService(db, clock),
+		notifications: notifications.NewService(db, clock),
+		register:      register.NewService(db, clock),
+		votes:         votes.NewService(db, clock),
 	}
 	built.hub = buildHub(dependencies, built)
 	return built, nil
