@@ -195,6 +195,17 @@ func TestNotifications_FollowToggleAtSendingTime(t *testing.T) {
 	assert.Empty(t, f.DeliverMail())
 }
 
+func TestNotifications_SkipEventsWhileToggleWasOff(t *testing.T) {
+	f := startFixture(t)
+	f.updateAccount(apitest.Object{"notificationsEnabled": false})
+	f.board.Put("accruals", apitest.BuildAccrual("fee", "12", 100))
+	f.postReply(f.createThread(), uuid.New())
+
+	f.updateAccount(apitest.Object{"notificationsEnabled": true})
+
+	assert.Empty(t, f.DeliverMail())
+}
+
 func TestNotifications_SkipUnconfirmedEmail(t *testing.T) {
 	f := startFixture(t)
 	f.board.Send(http.MethodDelete, "/records/members/"+email, nil).RequireStatus(http.StatusNoContent)

@@ -14,8 +14,15 @@ import (
 
 const kindBoardReply mail.Kind = "board_reply"
 
-// QueueBoardReply queues a mail to the user about a new reply in their thread.
+// QueueBoardReply queues a mail to the user about a new reply in their thread, if they get notifications.
 func QueueBoardReply(tx *gorm.DB, userID, threadID uuid.UUID, now time.Time) error {
+	var subscriberCount int64
+	if err := tx.Table("members").Joins(subscribedUsers).Where("users.id = ?", userID).Count(&subscriberCount).Error; err != nil {
+		return fmt.Errorf("check subscription of user %s: %w", userID, err)
+	}
+	if subscriberCount == 0 {
+		return nil
+	}
 	return mail.Queue(tx, now, mail.Entry{UserID: userID, Kind: kindBoardReply, RecordIDs: []uuid.UUID{threadID}})
 }
 
