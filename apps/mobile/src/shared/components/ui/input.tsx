@@ -1,0 +1,84 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useAnnouncement } from '@/shared/lib/use-announcement';
+import { getTextStyle, type TextVariant, useTheme } from '@/shared/theme/theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+export type InputProps = Omit<TextInputProps, 'style' | 'className'> & {
+  /** Read by screen readers; TextField also shows it. */
+  label: string;
+  error?: string;
+  variant?: TextVariant;
+  align?: 'left' | 'center' | 'right';
+  /** A multiline input starts this tall. */
+  height?: 'regular' | 'tall';
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+};
+
+/** The filled input with its error line. Forms use it through TextField. */
+export function Input({
+  label,
+  error,
+  variant = 'body',
+  align,
+  height = 'regular',
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
+  const { colors, fontScale } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height misplaces the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = getTextStyle(variant, fontScale);
+  const restingClassName = isFocused ? 'border-primary bg-surface' : 'border-muted bg-muted';
+  return (
+    <View className="gap-1.5">
+      <View
+        className={`min-h-input flex-row items-center gap-2.5 rounded-input border px-4 ${error ? 'border-danger bg-surface' : restingClassName}`}
+      >
+        {leading}
+        <TextInput
+          {...props}
+          aria-label={label}
+          accessibilityHint={error}
+          allowFontScaling={false}
+          placeholderTextColor={colors.mutedText}
+          cursorColor={colors.primary}
+          textAlignVertical={height === 'tall' ? 'top' : 'center'}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          className={`min-w-0 flex-1 self-stretch py-3.5 web:outline-none ${height === 'tall' ? 'min-h-32' : ''}`}
+          style={{ fontFamily, fontSize, color: colors.text, textAlign: align }}
+        />
+        {trailing}
+      </View>
+      {!!error && <FieldError message={error} />}
+    </View>
+  );
+}
+
+function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View className="flex-row gap-1.5 px-1">
+      <Icon icon={CircleAlert} color="danger" size="small" />
+      <Text variant="label" color="danger" role="alert">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { type ColorName, useTheme } from '@/shared/theme/theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+export type RowProps = {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  subtitleColor?: ColorName;
+  subtitleLines?: number;
+  /** Usually an IconTile. Large text hides it to make room. */
+  leading?: ReactNode;
+  /** A figure or a badge. Large text moves it under the subtitle. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  /** The last row of a group has no hairline. */
+  isLast?: boolean;
+  onPress?: () => void;
+};
+
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  subtitleColor = 'mutedText',
+  subtitleLines,
+  leading,
+  trailing,
+  hasChevron = false,
+  isLast = false,
+  onPress,
+}: RowProps): ReactNode {
+  const { isLargeText } = useTheme();
+  const content = (
+    <>
+      {!isLargeText && leading}
+      <View
+        className={`min-h-16 flex-1 flex-row items-center gap-3 py-3 ${isLast ? '' : 'border-b border-border'}`}
+      >
+        <View className="flex-1 gap-0.5">
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="label" color={subtitleColor} numberOfLines={subtitleLines}>
+              {subtitle}
+            </Text>
+          )}
+          {trailing && isLargeText && (
+            <View className="flex-row flex-wrap items-center gap-2 pt-1">{trailing}</View>
+          )}
+        </View>
+        {trailing && !isLargeText && <View className="items-end gap-0.5">{trailing}</View>}
+        {hasChevron && <Icon icon={ChevronRight} color="mutedText" />}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="flex-row items-center gap-3.5 active:opacity-60"
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View className="flex-row items-center gap-3.5">{content}</View>
+  );
+}

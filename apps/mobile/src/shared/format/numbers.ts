@@ -1,0 +1,27 @@
+import type { Language } from '@/shared/i18n/i18n';
+
+// Intl.NumberFormat differs between phones, so numbers are formatted from their digits.
+const NO_BREAK_SPACE = '\u00A0';
+const MINUS_SIGN = '−';
+const separators = {
+  en: { group: ',', decimal: '.' },
+  ru: { group: NO_BREAK_SPACE, decimal: ',' },
+};
+
+/** Formats one of the API's decimal strings, such as "1534.5". */
+export function formatDecimal(value: string, language: Language): string {
+  const { group, decimal } = separators[language];
+  const [whole = '', fraction] = value.split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group).replace('-', MINUS_SIGN);
+  return fraction ? `${grouped}${decimal}${fraction}` : grouped;
+}
+
+/** Returns the roubles as a decimal string: 245000 gives "2450.00". */
+export function convertToRoubles(amountKop: number): string {
+  const digits = String(Math.abs(amountKop)).padStart(3, '0');
+  return `${amountKop < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+export function formatMoney(amountKop: number, language: Language): string {
+  return `${formatDecimal(convertToRoubles(amountKop), language)}${NO_BREAK_SPACE}₽`;
+}

@@ -1,0 +1,3 @@
+export const en = { profile: 'Profile' };
+
+export const ru = { profile: 'Профиль' };

@@ -1,0 +1,31 @@
+export const en = {
+  tagline: 'Your plot, payments and board in one place',
+  email: 'E-mail',
+  password: 'Password',
+  signIn: 'Sign in',
+  signUp: 'Sign up',
+  createAccount: 'Create an account',
+  forgotPassword: 'Forgot password?',
+  emailHint: 'Use the address that the board has, and your plots will open at once',
+  passwordHint: 'At least 8 characters',
+  privacyLink: 'What we store about you',
+  emailInvalid: 'Enter an e-mail address such as name@example.com',
+  passwordRequired: 'Enter your password',
+  passwordTooShort: 'Use at least 8 characters',
+};
+
+export const ru = {
+  tagline: 'Участок, платежи и правление в одном месте',
+  email: 'Электронная почта',
+  password: 'Пароль',
+  signIn: 'Войти',
+  signUp: 'Зарегистрироваться',
+  createAccount: 'Регистрация',
+  forgotPassword: 'Забыли пароль?',
+  emailHint: 'Укажите адрес, который есть у правления, и участки откроются сразу',
+  passwordHint: 'Не меньше 8 символов',
+  privacyLink: 'Какие данные мы храним',
+  emailInvalid: 'Введите адрес почты, например name@example.ru',
+  passwordRequired: 'Введите пароль',
+  passwordTooShort: 'Нужно не меньше 8 символов',
+};

@@ -1,0 +1,7 @@
+// The preview has no file system, so it has no files to delete.
+
+export function deleteCachedFiles(): Promise<void> {
+  return Promise.resolve();
+}
+
+export function deleteDraftFiles(): void {}
