@@ -1,0 +1,1 @@
+export { VotesScreen as default } from '@/features/votes/screens/votes-screen';

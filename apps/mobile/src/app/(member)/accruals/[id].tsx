@@ -1,0 +1,1 @@
+export { AccrualScreen as default } from '@/features/billing/screens/accrual-screen';

@@ -1,0 +1,1 @@
+export { AccrualsScreen as default } from '@/features/billing/screens/accruals-screen';

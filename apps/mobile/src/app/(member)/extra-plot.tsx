@@ -1,0 +1,1 @@
+export { ExtraPlotScreen as default } from '@/features/applications/screens/extra-plot-screen';

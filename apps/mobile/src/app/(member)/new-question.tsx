@@ -1,0 +1,1 @@
+export { NewQuestionScreen as default } from '@/features/messages/screens/new-question-screen';

@@ -1,0 +1,1 @@
+export { VoteScreen as default } from '@/features/votes/screens/vote-screen';

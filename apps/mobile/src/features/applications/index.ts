@@ -1,0 +1,1 @@
+export const ExtraPlotSection = (): null => null;

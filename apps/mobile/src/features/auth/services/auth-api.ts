@@ -1,0 +1,11 @@
+import type { Session, SignInRequest, SignUpRequest } from '@kalitka/api-types';
+
+import { postJson } from '@/shared/api/http-client';
+
+export function signUp(request: SignUpRequest): Promise<Session> {
+  return postJson('/auth/signup', request);
+}
+
+export function signIn(request: SignInRequest): Promise<Session> {
+  return postJson('/auth/signin', request);
+}

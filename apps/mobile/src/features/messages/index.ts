@@ -1,0 +1,2 @@
+export const useUnreadCount = (): number => 0;
+export const UnreadMessagesRow = (): null => null;

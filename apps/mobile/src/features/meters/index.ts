@@ -1,0 +1,1 @@
+export const PlotMetersSection = (_props: { plot: unknown }): null => null;

@@ -1,0 +1,1 @@
+export const LatestNewsSection = (): null => null;

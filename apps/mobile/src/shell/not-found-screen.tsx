@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+import type { ReactNode } from 'react';
+
+import { ScrollScreen } from '@/shared/components/screen/scroll-screen';
+import { EmptyState } from '@/shared/components/ui/empty-state';
+import { useLocale } from '@/shared/i18n/use-locale';
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useLocale();
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon={Signpost}
+        title={t('common.notFound.title')}
+        text={t('common.notFound.text')}
+        action={{ label: t('common.notFound.action'), onPress: () => router.replace('/') }}
+      />
+    </ScrollScreen>
+  );
+}
