@@ -12,7 +12,7 @@ import (
 )
 
 // guardRoutes denies by default: it authenticates and then validates every request before its handler.
-func guardRoutes(services services) echo.MiddlewareFunc {
+func guardRoutes(options RouterOptions) echo.MiddlewareFunc {
 	operations := buildOperations()
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) error {
@@ -25,7 +25,7 @@ func guardRoutes(services services) echo.MiddlewareFunc {
 				return apperror.ErrNotFound
 			}
 			ctx := i18n.WithAcceptLanguage(request.Context(), request.Header.Get("Accept-Language"))
-			ctx, err := authenticate(ctx, services, operation.access, getBearerToken(c))
+			ctx, err := authenticate(ctx, options, operation.access, getBearerToken(c))
 			if err != nil {
 				return err
 			}
@@ -38,15 +38,15 @@ func guardRoutes(services services) echo.MiddlewareFunc {
 	}
 }
 
-func authenticate(ctx context.Context, services services, access accessLevel, token string) (context.Context, error) {
+func authenticate(ctx context.Context, options RouterOptions, access accessLevel, token string) (context.Context, error) {
 	if access == accessPublic {
 		return ctx, nil
 	}
 	if access == accessAssociation {
-		association, err := services.associations.Authenticate(ctx, token)
+		association, err := options.AuthenticateAssociation(ctx, token)
 		return principal.WithAssociation(ctx, association), err
 	}
-	user, err := services.auth.Authenticate(ctx, token)
+	user, err := options.AuthenticateUser(ctx, token)
 	if err == nil && access == accessMember && !user.IsMember() {
 		err = apperror.ErrMembersOnly
 	}

@@ -1,10 +1,15 @@
 package server
 
 import (
+	"context"
+	"log/slog"
 	"net/http"
 
 	"kalitka/server/internal/auth"
+	"kalitka/server/internal/config"
+	"kalitka/server/internal/files"
 	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/principal"
 	"kalitka/server/internal/ratelimit"
 	"kalitka/server/internal/recordsapi"
 
@@ -26,19 +31,48 @@ var publicRoutes = []string{
 	"POST /request-reset",
 }
 
-func buildRouter(dependencies Dependencies, services services, ipLimiter *ratelimit.IPLimiter) http.Handler {
-	router := echo.NewWithConfig(echo.Config{
-		Logger: dependencies.Logger, HTTPErrorHandler: writeError, IPExtractor: buildIPExtractor(dependencies.Config.TrustedProxies),
-	})
-	router.Use(logRequests(dependencies.Logger), middleware.Recover(), setSecurityHeaders)
-	if origins := dependencies.Config.CORSOrigins; len(origins) > 0 {
-		router.Use(middleware.CORS(origins...))
-	}
-	router.Use(limitAuthRequests(ipLimiter), guardRoutes(services))
+// RouterOptions holds what NewRouter needs. None of it requires a database.
+type RouterOptions struct {
+	Logger         *slog.Logger
+	CORSOrigins    []string
+	TrustedProxies []config.IPRange
+	// Both functions return apperror.ErrUnauthenticated for a token that they refuse.
+	AuthenticateUser        func(ctx context.Context, token string) (principal.User, error)
+	AuthenticateAssociation func(ctx context.Context, token string) (principal.Association, error)
+	// RateLimiters run before authentication.
+	RateLimiters   []echo.MiddlewareFunc
+	MemberHandlers memberapi.StrictServerInterface
+}
 
-	memberapi.RegisterHandlers(router, memberapi.NewStrictHandler(buildMemberHandlers(services), []memberapi.StrictMiddlewareFunc{checkRules}))
-	recordsapi.RegisterHandlers(router, recordsapi.NewStrictHandler(buildRecordsHandlers(services), []recordsapi.StrictMiddlewareFunc{checkRules}))
+// NewRouter returns a router with all middleware, the member API and /healthz. The caller adds the
+// other routes, each of which must be in publicRoutes or in an OpenAPI file.
+func NewRouter(options RouterOptions) *echo.Echo {
+	router := echo.NewWithConfig(echo.Config{
+		Logger: options.Logger, HTTPErrorHandler: writeError, IPExtractor: buildIPExtractor(options.TrustedProxies),
+	})
+	router.Use(logRequests(options.Logger), middleware.Recover(), setSecurityHeaders)
+	if len(options.CORSOrigins) > 0 {
+		router.Use(middleware.CORS(options.CORSOrigins...))
+	}
+	router.Use(options.RateLimiters...)
+	router.Use(guardRoutes(options), files.LimitUploadRequests)
+
+	memberapi.RegisterHandlers(router, memberapi.NewStrictHandler(options.MemberHandlers, []memberapi.StrictMiddlewareFunc{checkRules}))
 	router.GET("/healthz", func(c *echo.Context) error { return c.NoContent(http.StatusOK) })
+	return router
+}
+
+func buildRouter(dependencies Dependencies, services services, ipLimiter *ratelimit.IPLimiter) http.Handler {
+	router := NewRouter(RouterOptions{
+		Logger:                  dependencies.Logger,
+		CORSOrigins:             dependencies.Config.CORSOrigins,
+		TrustedProxies:          dependencies.Config.TrustedProxies,
+		AuthenticateUser:        services.auth.Authenticate,
+		AuthenticateAssociation: services.associations.Authenticate,
+		RateLimiters:            []echo.MiddlewareFunc{limitAuthRequests(ipLimiter)},
+		MemberHandlers:          buildMemberHandlers(services),
+	})
+	recordsapi.RegisterHandlers(router, recordsapi.NewStrictHandler(buildRecordsHandlers(services), []recordsapi.StrictMiddlewareFunc{checkRules}))
 	router.GET("/readyz", func(c *echo.Context) error {
 		if err := dependencies.DB.WithContext(c.Request().Context()).Exec("SELECT 1").Error; err != nil {
 			return err
