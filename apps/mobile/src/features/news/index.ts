@@ -1,1 +1,2 @@
 export const LatestNewsSection = (): null => null;
+export { newsQuery } from './lib/queries';

@@ -1,1 +1,2 @@
 export const OpenVoteRows = (): null => null;
+export { closedVotesQuery, openVotesQuery } from './lib/queries';

@@ -1,0 +1,29 @@
+import type { Thread } from '@kalitka/api-types';
+import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+
+import { seedFromLists, shareItemsById } from '@/shared/api/list-cache';
+import { cursorPaging } from '@/shared/api/paging';
+
+import { fetchMessages, fetchThread, fetchThreads } from '../services/messages-api';
+
+export const threadsQuery = infiniteQueryOptions({
+  queryKey: ['threads'],
+  queryFn: ({ pageParam }) => fetchThreads(pageParam),
+  structuralSharing: shareItemsById,
+  ...cursorPaging,
+});
+
+export const createThreadQuery = (threadId: string) =>
+  queryOptions({
+    queryKey: ['threads', 'detail', threadId],
+    queryFn: () => fetchThread(threadId),
+    ...seedFromLists<Thread>(threadId, [threadsQuery.queryKey]),
+  });
+
+export const createMessagesQuery = (threadId: string) =>
+  infiniteQueryOptions({
+    queryKey: ['threads', 'messages', threadId],
+    queryFn: ({ pageParam }) => fetchMessages(threadId, pageParam),
+    structuralSharing: shareItemsById,
+    ...cursorPaging,
+  });
