@@ -6,6 +6,7 @@ import { i18n } from '@/shared/i18n/i18n';
 import { endSession } from '@/shared/session/session';
 
 import { mockServer } from './mock-server';
+import { MockSocket } from './mock-socket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -36,7 +37,10 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 configure({ asyncUtilTimeout: 10_000 });
 
-beforeAll(() => mockServer.listen({ onUnhandledRequest: 'error' }));
+beforeAll(() => {
+  mockServer.listen({ onUnhandledRequest: 'error' });
+  Object.defineProperty(globalThis, 'WebSocket', { value: MockSocket, configurable: true });
+});
 
 afterEach(async () => {
   await cleanupAsync();
@@ -45,6 +49,7 @@ afterEach(async () => {
   await i18n.changeLanguage('en');
   onlineManager.setOnline(true);
   mockServer.resetHandlers();
+  MockSocket.reset();
   jest.clearAllMocks();
 });
 

@@ -49,7 +49,7 @@ function GuardedStack(): ReactNode {
           <Stack.Screen name="(account)" />
         </Stack.Protected>
       </StackLayout>
-      {session && <SessionServices session={session} isMember={isMember} />}
+      {session && <SessionServices token={session.token} isMember={isMember} />}
     </>
   );
 }

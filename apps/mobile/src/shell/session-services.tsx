@@ -1,9 +1,27 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
+import { useAccount } from '@/features/account';
+import { PushBanner, startLiveUpdates } from '@/features/live';
 import { OfflinePrefetch } from '@/features/offline';
-import type { Session } from '@/shared/session/session';
+import { useServices } from '@/shared/lib/services';
 
 /** Work that runs beside the screens while someone is signed in. */
-export function SessionServices({ isMember }: { session: Session; isMember: boolean }): ReactNode {
-  return isMember && <OfflinePrefetch />;
+export function SessionServices({
+  token,
+  isMember,
+}: {
+  token: string;
+  isMember: boolean;
+}): ReactNode {
+  const { apiUrl } = useServices();
+  const areNotificationsEnabled = useAccount().data?.notificationsEnabled;
+
+  useEffect(() => startLiveUpdates(apiUrl, token), [apiUrl, token]);
+
+  return (
+    <>
+      {isMember && <OfflinePrefetch />}
+      {isMember && areNotificationsEnabled && <PushBanner token={token} />}
+    </>
+  );
 }

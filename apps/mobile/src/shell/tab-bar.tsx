@@ -14,7 +14,7 @@ import { Icon } from '@/shared/components/ui/icon';
 import { Text } from '@/shared/components/ui/text';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { playSelectionFeedback } from '@/shared/lib/haptics';
-import { fixedColors, useTheme } from '@/shared/theme/theme';
+import { floatingShadow, useTheme } from '@/shared/theme/theme';
 
 const tabs = [
   { routeName: 'index', labelKey: 'common.tabs.home', icon: House },
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     <View
       role="tablist"
       className="absolute inset-x-3 h-tab-bar flex-row rounded-full border border-border bg-surface px-2"
-      style={{ bottom: bottomInset, boxShadow: `0 6px 20px ${fixedColors.shadow}` }}
+      style={[floatingShadow, { bottom: bottomInset }]}
     >
       {tabs.map(({ routeName, labelKey, icon }) => {
         const label = t(labelKey);

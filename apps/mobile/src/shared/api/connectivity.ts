@@ -12,7 +12,7 @@ export function monitorConnectivity(): void {
   );
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (status) =>
-      setFocused(status === 'active'),
+      setFocused(status !== 'background'),
     );
     return () => subscription.remove();
   });

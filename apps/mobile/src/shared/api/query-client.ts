@@ -2,10 +2,13 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode, RequestError } from './request-error';
 
-const STALE_TIME_MS = 60_000;
+const TRANSIENT_STALE_TIME_MS = 60_000;
 const RETRY_DELAY_MS = 500;
 
-/** A query key starts with the API's `Resource` name, by which live events invalidate it. */
+/**
+ * A query key starts with the API's `Resource` name, by which live events invalidate it.
+ * A query with `meta: { isTransient: true }` is neither invalidated nor saved on the phone.
+ */
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({
     onError: (error) => {
@@ -16,12 +19,13 @@ export const queryClient: QueryClient = new QueryClient({
   }),
   defaultOptions: {
     queries: {
-      staleTime: STALE_TIME_MS,
+      // Live updates invalidate data when it changes, and everything after each reconnect.
+      staleTime: ({ meta }) => (meta?.isTransient ? TRANSIENT_STALE_TIME_MS : Infinity),
       // Data must outlast a winter without a signal; the persisted copy has its own size limit.
       gcTime: Infinity,
       // An offline request fails with a cause that the screen can show, instead of pausing.
       networkMode: 'always',
-      refetchOnReconnect: true,
+      refetchOnWindowFocus: false,
       retry: (failureCount, error) =>
         failureCount === 0 && error instanceof RequestError && error.kind === 'connection',
       retryDelay: RETRY_DELAY_MS,

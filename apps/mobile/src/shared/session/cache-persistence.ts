@@ -36,7 +36,6 @@ export async function persistCache(key: string): Promise<() => void> {
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() =>
     queryClient.clear(),
   );
-  await queryClient.invalidateQueries({ refetchType: 'none' });
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
@@ -80,6 +79,7 @@ function trimQuery(query: DehydratedQuery): DehydratedQuery {
         ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
         : data,
       status: 'success',
+      isInvalidated: false,
       error: null,
       fetchFailureReason: null,
     },

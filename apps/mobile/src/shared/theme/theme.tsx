@@ -9,6 +9,8 @@ import { useFontScale } from './use-font-scale';
 
 export const { fixedColors, radii, sizes, typography } = tokens;
 
+export const floatingShadow = { boxShadow: `0 6px 20px ${fixedColors.shadow}` };
+
 export type Colors = typeof tokens.colors.light & typeof fixedColors;
 export type ColorName = keyof Colors;
 export type TextVariant = keyof typeof typography;

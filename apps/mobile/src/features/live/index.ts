@@ -1,0 +1,2 @@
+export { PushBanner } from './components/push-banner';
+export { startLiveUpdates } from './lib/live-updates';
