@@ -4,6 +4,7 @@ package main
 import (
 	"cmp"
 	"context"
+	"flag"
 	"fmt"
 	"log/slog"
 	"net"
@@ -28,9 +29,11 @@ import (
 )
 
 func main() {
+	shouldReset := flag.Bool("reset", false, "drop the database first, so that the demo records load afresh")
+	flag.Parse()
 	logging.Disable()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx)
+	err := run(ctx, *shouldReset)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -38,7 +41,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context) error {
+func run(ctx context.Context, shouldReset bool) error {
 	httpAddress := cmp.Or(os.Getenv("HTTP_ADDRESS"), ":8080")
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", httpAddress)
 	if err != nil {
@@ -56,7 +59,17 @@ func run(ctx context.Context) error {
 		redisURL = "redis://" + store.Addr()
 	}
 	publicURL := "http://" + net.JoinHostPort(findReachableHost(listenAddress), strconv.Itoa(listenAddress.Port))
-	dependencies, err := buildDependencies(ctx, publicURL, redisURL)
+	settings, err := loadSettings(publicURL, redisURL)
+	if err != nil {
+		return err
+	}
+	// This follows Listen, so that a second start fails before it drops a running server's database.
+	if shouldReset {
+		if err := devdatabase.Drop(ctx, settings.Database.URL); err != nil {
+			return err
+		}
+	}
+	dependencies, err := buildDependencies(ctx, settings)
 	if err != nil {
 		return err
 	}
@@ -76,16 +89,14 @@ func run(ctx context.Context) error {
 	return group.Wait()
 }
 
-func buildDependencies(ctx context.Context, publicURL, redisURL string) (server.Dependencies, error) {
-	settings, err := loadSettings(publicURL, redisURL)
-	if err != nil {
-		return server.Dependencies{}, err
-	}
+func buildDependencies(ctx context.Context, settings config.Config) (server.Dependencies, error) {
 	var mailer mail.Mailer = consoleMailer{}
 	if os.Getenv("SMTP_HOST") != "" {
-		if mailer, err = mail.NewSMTPMailer(settings.SMTP); err != nil {
+		smtpMailer, err := mail.NewSMTPMailer(settings.SMTP)
+		if err != nil {
 			return server.Dependencies{}, err
 		}
+		mailer = smtpMailer
 	}
 	db, err := devdatabase.Open(ctx, settings.Database.URL)
 	if err != nil {

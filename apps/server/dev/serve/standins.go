@@ -11,7 +11,8 @@ import (
 	"kalitka/server/internal/mail"
 )
 
-// consoleMailer prints each mail's subject and link instead of sending it.
+// consoleMailer prints each mail's subject and link instead of sending it. The end-to-end suite
+// parses this output.
 type consoleMailer struct{}
 
 func (consoleMailer) Send(_ context.Context, message mail.Message) error {
