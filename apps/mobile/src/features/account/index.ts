@@ -1,3 +1,3 @@
+export { EmailConfirmationNotice } from './components/email-confirmation-notice';
 export { ProfileButton } from './components/profile-button';
 export { accountQuery, useAccount, useToday } from './lib/use-account';
-export const EmailConfirmationNotice = (): null => null;

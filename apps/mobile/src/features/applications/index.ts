@@ -1,1 +1,2 @@
 export const ExtraPlotSection = (): null => null;
+export { applicationsQuery } from './lib/queries';
