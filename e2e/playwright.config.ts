@@ -1,3 +1,5 @@
+import { pathToFileURL } from 'node:url';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -8,6 +10,8 @@ import {
   databaseUrl,
   previewPort,
   serverDirectory,
+  serverLogPath,
+  serverOutputDirectory,
 } from './support/environment';
 
 const COLD_BUILD_TIMEOUT_MS = 600_000;
@@ -44,9 +48,18 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: 'go run ./dev/serve',
+      command: `mkdir -p "${serverOutputDirectory}" && go run ./dev/serve --reset | tee "${serverLogPath}"`,
       cwd: serverDirectory,
-      env: { DATABASE_URL: databaseUrl, HTTP_ADDRESS: `127.0.0.1:${apiPort}`, PUBLIC_URL: apiUrl },
+      env: {
+        DATABASE_URL: databaseUrl,
+        HTTP_ADDRESS: `127.0.0.1:${apiPort}`,
+        PUBLIC_URL: apiUrl,
+        STORAGE_URL: `${pathToFileURL(serverOutputDirectory)}/storage`,
+        TRUSTED_PROXIES: '127.0.0.1',
+        // Blank values select the stand-ins, whatever the developer's shell exports.
+        REDIS_URL: '',
+        SMTP_HOST: '',
+      },
       wait: { stdout: /The API is ready/ },
       timeout: COLD_BUILD_TIMEOUT_MS,
     },

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
@@ -9,6 +9,8 @@ export const PASSWORD = 'correct horse';
 export const test = baseTest.extend<{ board: Board; email: string; failOnPageError: void }>({
   board: async ({}, use) => use(await Board.create(`Grove ${randomUUID().slice(0, 8)}`)),
   email: async ({}, use) => use(`${randomUUID()}@example.com`),
+  // The server limits /auth/* requests for each client address, so every test gets its own.
+  extraHTTPHeaders: async ({}, use) => use({ 'X-Forwarded-For': `10.${randomBytes(3).join('.')}` }),
   failOnPageError: [
     async ({ page }, use) => {
       const errors: Error[] = [];
