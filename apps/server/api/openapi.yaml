@@ -1084,7 +1084,8 @@ components:
       type: object
       description:
         'A frame from the `/ws` socket. The client first sends `{"type": "auth", "token"}`; the
-        server answers `ready` or closes with code 4401.'
+        server answers `ready` or closes with code 4401. It answers each later `{"type": "ping"}`
+        with `ready` too.'
       required: [type]
       properties:
         type:
