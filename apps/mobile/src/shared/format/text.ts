@@ -1,6 +1,6 @@
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
 }
 
 /** Cuts by code points, as the server counts, so that a surrogate pair is never split. */

@@ -48,6 +48,7 @@ export const AccrualRow = memo(function AccrualRow({
     <Row
       leading={<IconTile {...categoryTiles[accrual.category]} />}
       title={accrual.item}
+      titleLines={3}
       subtitle={joinDetails(
         formatPeriod(accrual.period, accrual.periodKind, language),
         accrual.outstandingKop > 0 &&

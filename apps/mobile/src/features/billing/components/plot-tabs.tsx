@@ -21,10 +21,15 @@ export function PlotTabs({ plots, selectedPlotId, allLabel, onSelect }: PlotTabs
   const plotOptions = plots.map((plot) => ({
     value: plot.id,
     label: t('common.plot', { number: plot.number }),
+    shortLabel: t('billing.plotShort', { number: plot.number }),
   }));
   return (
     <SegmentedControl
-      options={allLabel ? [{ value: ALL_PLOTS, label: allLabel }, ...plotOptions] : plotOptions}
+      options={
+        allLabel
+          ? [{ value: ALL_PLOTS, label: allLabel, shortLabel: t('common.all') }, ...plotOptions]
+          : plotOptions
+      }
       selectedValue={selectedPlotId ?? ALL_PLOTS}
       onSelect={(value) => onSelect(value === ALL_PLOTS ? undefined : value)}
     />

@@ -38,7 +38,7 @@ export function AccrualsScreen(): ReactNode {
         <StackHeader
           title={joinDetails(
             t('billing.accruals.title'),
-            plot && t('common.plot', { number: plot.number }),
+            plot && t('billing.plotShort', { number: plot.number }),
           )}
         />
       }

@@ -12,6 +12,7 @@ export type RowProps = {
   subtitle?: string;
   titleColor?: ColorName;
   subtitleColor?: ColorName;
+  titleLines?: number;
   subtitleLines?: number;
   /** Usually an IconTile. Large text hides it to make room. */
   leading?: ReactNode;
@@ -28,6 +29,7 @@ export function Row({
   subtitle,
   titleColor,
   subtitleColor = 'mutedText',
+  titleLines,
   subtitleLines,
   leading,
   trailing,
@@ -43,7 +45,7 @@ export function Row({
         className={`min-h-16 flex-1 flex-row items-center gap-3 py-3 ${isLast ? '' : 'border-b border-border'}`}
       >
         <View className="flex-1 gap-0.5">
-          <Text variant="bodyStrong" color={titleColor}>
+          <Text variant="bodyStrong" color={titleColor} numberOfLines={titleLines}>
             {title}
           </Text>
           {!!subtitle && (
