@@ -17,10 +17,13 @@ CREATE TABLE accruals (
     UNIQUE (id, plot_id),
     FOREIGN KEY (plot_id, association_id) REFERENCES plots (id, association_id)
 );
-CREATE INDEX ON accruals (plot_id, period, id);
+-- Monthly imports scatter a plot's rows over the tables. This index and the keys of penalties and
+-- allocations start with plot_id and include the amounts, so a debt is summed from a few index pages.
+CREATE INDEX ON accruals (plot_id, period, id) INCLUDE (amount_kop, due_date);
 
 CREATE TABLE penalties (
-    accrual_id uuid NOT NULL REFERENCES accruals ON DELETE CASCADE,
+    accrual_id uuid NOT NULL,
+    plot_id uuid NOT NULL,
     position integer NOT NULL,
     from_date date NOT NULL,
     to_date date NOT NULL,
@@ -28,7 +31,8 @@ CREATE TABLE penalties (
     rate_pct numeric NOT NULL,
     base_kop bigint,
     amount_kop bigint NOT NULL CHECK (amount_kop >= 0),
-    PRIMARY KEY (accrual_id, position) INCLUDE (amount_kop)
+    PRIMARY KEY (plot_id, accrual_id, position) INCLUDE (amount_kop),
+    FOREIGN KEY (accrual_id, plot_id) REFERENCES accruals (id, plot_id) ON DELETE CASCADE
 );
 
 CREATE TABLE payments (
@@ -52,7 +56,7 @@ CREATE TABLE allocations (
     payment_id uuid NOT NULL,
     plot_id uuid NOT NULL,
     amount_kop bigint NOT NULL CHECK (amount_kop > 0),
-    PRIMARY KEY (accrual_id, payment_id) INCLUDE (amount_kop),
+    PRIMARY KEY (plot_id, accrual_id, payment_id) INCLUDE (amount_kop),
     FOREIGN KEY (accrual_id, plot_id) REFERENCES accruals (id, plot_id),
     FOREIGN KEY (payment_id, plot_id) REFERENCES payments (id, plot_id) ON DELETE CASCADE
 );
@@ -69,8 +73,10 @@ SELECT
     accruals.amount_kop + penalty.total_kop - paid.total_kop AS outstanding_kop
 FROM accruals
 CROSS JOIN LATERAL (
-    SELECT coalesce(sum(amount_kop), 0)::bigint AS total_kop FROM penalties WHERE accrual_id = accruals.id
+    SELECT coalesce(sum(amount_kop), 0)::bigint AS total_kop FROM penalties
+    WHERE plot_id = accruals.plot_id AND accrual_id = accruals.id
 ) AS penalty
 CROSS JOIN LATERAL (
-    SELECT coalesce(sum(amount_kop), 0)::bigint AS total_kop FROM allocations WHERE accrual_id = accruals.id
+    SELECT coalesce(sum(amount_kop), 0)::bigint AS total_kop FROM allocations
+    WHERE plot_id = accruals.plot_id AND accrual_id = accruals.id
 ) AS paid;

@@ -115,6 +115,17 @@ func TestPutAccruals_ReplacesPenaltiesWhole(t *testing.T) {
 	assert.EqualValues(t, 107, member.ListPlots()[0].DebtKop)
 }
 
+func TestPutAccruals_MovesPenaltiesWithTheirAccrual(t *testing.T) {
+	_, board, member := setUp(t)
+	penalties := object{"penalties": []object{{"from": "2026-07-01", "to": "2026-07-20", "days": 20, "ratePct": "0.1", "amountKop": 7}}}
+	board.Put("accruals", apitest.BuildAccrual("a", "12", 100, penalties))
+
+	board.Put("accruals", apitest.BuildAccrual("a", "47a", 100, penalties))
+
+	plots := member.ListPlots()
+	assert.Equal(t, []int64{0, 107}, []int64{plots[0].DebtKop, plots[1].DebtKop})
+}
+
 func TestPutAccruals_SameExternalIDStaysInsideEachAssociation(t *testing.T) {
 	server, board, member := setUp(t)
 	otherBoard := server.CreateBoard()

@@ -30,6 +30,16 @@ func getBreakdown(member *apitest.Client, accrual memberapi.Accrual) memberapi.A
 	return apitest.Decode[memberapi.AccrualBreakdown](member.Get("/accruals/" + accrual.ID.String() + "/breakdown"))
 }
 
+func TestListAccruals_OutstandingOfAnotherMembersPlotIsNotFound(t *testing.T) {
+	_, board, member := setUp(t)
+	board.Put("accruals", apitest.BuildAccrual("a", "12", 100))
+	neighbour := board.AddMember("boris@example.com", "13")
+
+	response := neighbour.Get("/accruals?status=outstanding&plotId=" + member.ListPlots()[0].ID.String())
+
+	response.RequireStatus(http.StatusNotFound)
+}
+
 func TestListPlots_ShowsUnallocatedPaymentAsAdvance(t *testing.T) {
 	_, board, member := setUp(t)
 	board.Put("accruals", apitest.BuildAccrual("road", "12", 245000))

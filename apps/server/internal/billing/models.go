@@ -42,6 +42,7 @@ type AccrualBalance struct {
 // Penalty is stored as the board posted it, and never recomputed.
 type Penalty struct {
 	AccrualID uuid.UUID
+	PlotID    uuid.UUID
 	Position  int
 	FromDate  time.Time
 	ToDate    time.Time

@@ -28,38 +28,44 @@ const breakdownQuery = `
 		(SELECT coalesce(json_agg(json_build_object(
 			'from', from_date, 'to', to_date, 'days', days, 'ratePct', trim_scale(rate_pct)::text,
 			'baseKop', base_kop, 'amountKop', amount_kop) ORDER BY from_date, position), '[]')
-			FROM penalties WHERE accrual_id = accrual_balances.id) AS penalties,
+			FROM penalties WHERE plot_id = accrual_balances.plot_id AND accrual_id = accrual_balances.id) AS penalties,
 		(SELECT coalesce(json_agg(json_build_object(
 			'paymentId', payments.id, 'date', payments.date, 'source', payments.source,
 			'amountKop', allocations.amount_kop) ORDER BY payments.date, payments.id), '[]')
 			FROM allocations JOIN payments ON payments.id = allocations.payment_id
-			WHERE accrual_id = accrual_balances.id) AS allocations
+			WHERE allocations.plot_id = accrual_balances.plot_id AND accrual_id = accrual_balances.id) AS allocations
 	FROM accrual_balances
 	WHERE id = ? AND ` + register.OwnedPlotCondition
 
 // ListAccruals returns one page of a plot's accruals, newest period first.
 func (s *Service) ListAccruals(ctx context.Context, user principal.User, plotID uuid.UUID, request pagination.Request) (pagination.Page[AccrualBalance], error) {
 	db := s.db.WithContext(ctx)
-	if err := register.CheckOwnership(db, user.MemberID, plotID); err != nil {
-		return pagination.Page[AccrualBalance]{}, err
-	}
-	return pagination.Load(db.Where("plot_id = ?", plotID), request, "period", "id",
+	page, err := pagination.Load(selectOwnedAccruals(db, user, plotID), request, "period", "id",
 		func(accrual AccrualBalance) pagination.Cursor {
 			return pagination.Cursor{Time: accrual.Period, ID: accrual.ID}
 		})
+	if err == nil && len(page.Rows) == 0 {
+		err = register.CheckOwnership(db, user.MemberID, plotID)
+	}
+	return page, err
 }
 
 // ListOutstandingAccruals returns all the accruals that make up a plot's debt, recalculations included.
 func (s *Service) ListOutstandingAccruals(ctx context.Context, user principal.User, plotID uuid.UUID) ([]AccrualBalance, error) {
 	db := s.db.WithContext(ctx)
-	if err := register.CheckOwnership(db, user.MemberID, plotID); err != nil {
-		return nil, err
-	}
 	var accruals []AccrualBalance
-	if err := db.Where("plot_id = ? AND outstanding_kop <> 0", plotID).Order("period DESC, id DESC").Find(&accruals).Error; err != nil {
+	if err := selectOwnedAccruals(db, user, plotID).Where("outstanding_kop <> 0").Order("period DESC, id DESC").Find(&accruals).Error; err != nil {
 		return nil, fmt.Errorf("list outstanding accruals of plot %s: %w", plotID, err)
 	}
+	if len(accruals) == 0 {
+		return nil, register.CheckOwnership(db, user.MemberID, plotID)
+	}
 	return accruals, nil
+}
+
+// selectOwnedAccruals selects nothing on another member's plot, so only an empty result needs CheckOwnership.
+func selectOwnedAccruals(db *gorm.DB, user principal.User, plotID uuid.UUID) *gorm.DB {
+	return db.Where("plot_id = ? AND EXISTS (SELECT FROM plot_ownerships WHERE member_id = ? AND plot_id = ?)", plotID, user.MemberID, plotID)
 }
 
 // GetBreakdown explains one accrual on a plot that the user owns.

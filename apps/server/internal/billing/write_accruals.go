@@ -22,6 +22,10 @@ import (
 // maxRecordEvents is the largest batch that emits accrual.created for each new accrual.
 const maxRecordEvents = 20
 
+// accrualLinesCondition selects the penalties or allocations of the accrual IDs that it binds.
+// It looks up each accrual's plot, because the keys of both tables start with plot_id.
+const accrualLinesCondition = "(plot_id, accrual_id) IN (SELECT plot_id, id FROM accruals WHERE id = ANY(?))"
+
 type accrualChange = batch.Change[recordsapi.AccrualRecord]
 
 // PutAccruals upserts a batch of accruals, replacing the penalties of each changed one.
@@ -68,7 +72,7 @@ func checkAccruals(tx *gorm.DB, changes []accrualChange) ([]uuid.UUID, error) {
 		return nil, err
 	}
 	var allocations []Allocation
-	if err := tx.Where("accrual_id = ANY(?)", database.ToArray(batch.GetUpdatedIDs(changes))).Find(&allocations).Error; err != nil {
+	if err := tx.Where(accrualLinesCondition, database.ToArray(batch.GetUpdatedIDs(changes))).Find(&allocations).Error; err != nil {
 		return nil, fmt.Errorf("load allocations of updated accruals: %w", err)
 	}
 	allocatedPlotIDs := make(map[uuid.UUID]uuid.UUID, len(allocations))
@@ -95,17 +99,18 @@ func storeAccruals(tx *gorm.DB, changes []accrualChange, plotIDs []uuid.UUID) er
 		accruals[index] = Accrual{Record: change.Record, AccrualTerms: BuildAccrualTerms(change.Item, plotIDs[index])}
 		for position, penalty := range convert.GetOrDefault(change.Item.Penalties, nil) {
 			penalties = append(penalties, Penalty{
-				AccrualID: change.Record.ID, Position: position,
+				AccrualID: change.Record.ID, PlotID: plotIDs[index], Position: position,
 				FromDate: penalty.From.Time, ToDate: penalty.To.Time, Days: penalty.Days,
 				RatePct: convert.MustParseDecimal(penalty.RatePct), BaseKop: penalty.BaseKop, AmountKop: penalty.AmountKop,
 			})
 		}
 	}
+	// The old penalties go first, because they would keep an accrual from moving to another plot.
+	if err := tx.Where(accrualLinesCondition, database.ToArray(batch.GetUpdatedIDs(changes))).Delete(&Penalty{}).Error; err != nil {
+		return fmt.Errorf("delete penalties: %w", err)
+	}
 	if err := batch.Upsert(tx, accruals); err != nil {
 		return err
-	}
-	if err := tx.Where("accrual_id = ANY(?)", database.ToArray(batch.GetUpdatedIDs(changes))).Delete(&Penalty{}).Error; err != nil {
-		return fmt.Errorf("delete penalties: %w", err)
 	}
 	return database.Insert(tx, penalties)
 }
