@@ -31,7 +31,7 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUID))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	if err := pool.PingContext(ctx); err != nil {
