@@ -7,6 +7,7 @@ import (
 	"unicode"
 
 	"kalitka/server/internal/apperror"
+	"kalitka/server/internal/convert"
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/pagination"
@@ -18,6 +19,8 @@ const minQueryLength = 2
 
 // wordSeparators is the punctuation that people write in several ways or leave out, as in СНТ «Заря-2».
 const wordSeparators = `"'«»„“”‘’,.()-–—№#`
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 
 // SplitQuery returns the words of a search query, without spaces and wordSeparators.
 func SplitQuery(query string) []string {
@@ -36,11 +39,10 @@ func (s *Service) Search(ctx context.Context, query string, cursor *string, limi
 		violations.Add("q", "field_min_length", apperror.Params{"Limit": minQueryLength})
 		return page, violations.Err()
 	}
-	// strpos, unlike LIKE, gives % and _ no special meaning. The subquery folds each word once, not for each row.
-	matches := s.db.WithContext(ctx).Table("associations").Select("id, name, region, inn").Where(`
-		NOT EXISTS (
-			SELECT FROM unnest(ARRAY(SELECT fold_search_text(unnest(?::text[])))) AS word
-			WHERE strpos(search_text, word) = 0)`, database.ToArray(words))
+	patterns := convert.MapSlice(words, func(word string) string { return "%" + likeEscaper.Replace(word) + "%" })
+	// The subquery folds each pattern once, not for each row.
+	matches := s.db.WithContext(ctx).Table("associations").Select("id, name, region, inn").
+		Where("search_text LIKE ALL (ARRAY(SELECT fold_search_text(unnest(?::text[]))))", database.ToArray(patterns))
 	if cursor != nil {
 		lastID, err := uuid.Parse(*cursor)
 		if err != nil {
