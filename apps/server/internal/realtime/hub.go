@@ -86,7 +86,7 @@ func (h *Hub) ServeSocket(c *echo.Context) error {
 	}
 	switch err := h.admitSocket(ctx, socket, token); {
 	case err == nil:
-		go socket.writeFrames()
+		socket.start()
 	case errors.Is(err, apperror.ErrUnauthenticated):
 		socket.close(CloseUnauthenticated)
 	case errors.Is(err, errNotListening):

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"kalitka/server/internal/clock"
@@ -35,10 +36,12 @@ type clientFrame struct {
 	Token string `json:"token"`
 }
 
-var readyFrame = mustEncodeReadyFrame()
+var (
+	readyFrame = mustPrepareFrame(encodeEvent(memberapi.ServerEvent{Type: memberapi.ServerEventTypeReady}))
+	pingFrame  = mustPrepareFrame(websocket.NewPreparedMessage(websocket.PingMessage, nil))
+)
 
-func mustEncodeReadyFrame() *websocket.PreparedMessage {
-	frame, err := encodeEvent(memberapi.ServerEvent{Type: memberapi.ServerEventTypeReady})
+func mustPrepareFrame(frame *websocket.PreparedMessage, err error) *websocket.PreparedMessage {
 	if err != nil {
 		panic(err)
 	}
@@ -55,45 +58,65 @@ func encodeEvent(event memberapi.ServerEvent) (*websocket.PreparedMessage, error
 }
 
 // socket is one client's connection. Its send and close methods never block, so a slow client delays nobody.
+// It has a writing goroutine only while frames are queued, which saves an idle socket one stack.
 type socket struct {
 	connection *websocket.Conn
 	clock      clock.Clock
 	userID     uuid.UUID
 	sessionID  uuid.UUID
 	expiresAt  time.Time
-	queue      chan *websocket.PreparedMessage
-	closed     chan struct{}
-	closeOnce  sync.Once
+	isClosed   atomic.Bool
+
+	mutex sync.Mutex
+	queue []*websocket.PreparedMessage
+	// hasWriter makes send leave the frame to a goroutine that runs already, or that start will run.
+	hasWriter bool
 }
 
+// newSocket returns a socket that queues frames, and writes none before start.
 func newSocket(connection *websocket.Conn, clock clock.Clock) *socket {
 	connection.SetReadLimit(maxClientFrameBytes)
-	created := &socket{
-		connection: connection, clock: clock,
-		queue: make(chan *websocket.PreparedMessage, queueCapacity), closed: make(chan struct{}),
-	}
-	created.send(readyFrame)
-	return created
+	return &socket{connection: connection, clock: clock, queue: []*websocket.PreparedMessage{readyFrame}, hasWriter: true}
+}
+
+func (s *socket) start() {
+	go s.writeFrames()
+	s.schedulePing()
+}
+
+func (s *socket) schedulePing() {
+	time.AfterFunc(pingInterval, func() {
+		if !s.isClosed.Load() {
+			s.send(pingFrame)
+			s.schedulePing()
+		}
+	})
 }
 
 func (s *socket) send(frame *websocket.PreparedMessage) {
-	select {
-	case s.queue <- frame:
-	default:
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if len(s.queue) >= queueCapacity {
 		s.close(websocket.CloseTryAgainLater)
+		return
+	}
+	s.queue = append(s.queue, frame)
+	if !s.hasWriter {
+		s.hasWriter = true
+		go s.writeFrames()
 	}
 }
 
 // close ends the connection with the code of its first call.
 func (s *socket) close(code int) {
-	s.closeOnce.Do(func() {
-		close(s.closed)
-		go func() {
-			// Both calls fail only if the peer has gone or has stopped reading.
-			_ = s.connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""), time.Now().Add(closeTimeout))
-			_ = s.connection.Close()
-		}()
-	})
+	if s.isClosed.Swap(true) {
+		return
+	}
+	go func() {
+		// Both calls fail only if the peer has gone or has stopped reading.
+		_ = s.connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""), time.Now().Add(closeTimeout))
+		_ = s.connection.Close()
+	}()
 }
 
 // readFrames answers the client's pings until the connection ends or stays silent for readTimeout.
@@ -114,28 +137,26 @@ func (s *socket) readFrames() {
 	}
 }
 
-// writeFrames is the connection's only writer of data frames.
+// writeFrames is the connection's only writer of data frames. It returns once the queue is empty.
 func (s *socket) writeFrames() {
-	ticker := time.NewTicker(pingInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-s.closed:
-			return
-		case frame := <-s.queue:
-			s.writeUnlessExpired(func() error { return s.connection.WritePreparedMessage(frame) })
-		case <-ticker.C:
-			s.writeUnlessExpired(func() error { return s.connection.WriteMessage(websocket.PingMessage, nil) })
+	for frame := s.takeFrame(); frame != nil && !s.isClosed.Load(); frame = s.takeFrame() {
+		if !s.clock.Now().Before(s.expiresAt) {
+			s.close(CloseUnauthenticated)
+		} else if s.connection.SetWriteDeadline(time.Now().Add(writeTimeout)) != nil || s.connection.WritePreparedMessage(frame) != nil {
+			s.close(websocket.CloseTryAgainLater)
 		}
 	}
 }
 
-func (s *socket) writeUnlessExpired(write func() error) {
-	if !s.clock.Now().Before(s.expiresAt) {
-		s.close(CloseUnauthenticated)
-		return
+// takeFrame returns the oldest queued frame. If there is none it returns nil, and the next send starts a writer.
+func (s *socket) takeFrame() *websocket.PreparedMessage {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if len(s.queue) == 0 {
+		s.queue, s.hasWriter = nil, false
+		return nil
 	}
-	if s.connection.SetWriteDeadline(time.Now().Add(writeTimeout)) != nil || write() != nil {
-		s.close(websocket.CloseTryAgainLater)
-	}
+	frame := s.queue[0]
+	s.queue = s.queue[1:]
+	return frame
 }
