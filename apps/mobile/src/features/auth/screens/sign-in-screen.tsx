@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AccountDeletedNotice } from '@/features/account';
 import { ScreenActions, ScrollScreen } from '@/shared/components/screen/scroll-screen';
 import { Button } from '@/shared/components/ui/button';
 import { Logo } from '@/shared/components/ui/logo';
@@ -29,6 +30,7 @@ export function SignInScreen(): ReactNode {
           {t('auth.tagline')}
         </Text>
       </View>
+      <AccountDeletedNotice />
       <EmailField
         control={form.control}
         name="email"

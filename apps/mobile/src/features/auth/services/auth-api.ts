@@ -1,4 +1,9 @@
-import type { Session, SignInRequest, SignUpRequest } from '@kalitka/api-types';
+import type {
+  PasswordResetRequest,
+  Session,
+  SignInRequest,
+  SignUpRequest,
+} from '@kalitka/api-types';
 
 import { postJson } from '@/shared/api/http-client';
 
@@ -8,4 +13,8 @@ export function signUp(request: SignUpRequest): Promise<Session> {
 
 export function signIn(request: SignInRequest): Promise<Session> {
   return postJson('/auth/signin', request);
+}
+
+export function requestPasswordReset(request: PasswordResetRequest): Promise<void> {
+  return postJson('/auth/reset', request);
 }

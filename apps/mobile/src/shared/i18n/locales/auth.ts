@@ -12,6 +12,16 @@ export const en = {
   emailInvalid: 'Enter an e-mail address such as name@example.com',
   passwordRequired: 'Enter your password',
   passwordTooShort: 'Use at least 8 characters',
+  reset: {
+    title: 'Reset password',
+    hint: 'We will send a link for setting a new password',
+    action: 'Send the link',
+    doneTitle: 'Check your e-mail',
+    doneText:
+      'If {{email}} has an account, a link for setting a new password is on its way. It works for 1 hour. Look in the spam folder too.',
+    backToSignIn: 'Back to sign-in',
+    retry: 'Check the address or send again',
+  },
 };
 
 export const ru = {
@@ -28,4 +38,14 @@ export const ru = {
   emailInvalid: 'Введите адрес почты, например name@example.ru',
   passwordRequired: 'Введите пароль',
   passwordTooShort: 'Нужно не меньше 8 символов',
+  reset: {
+    title: 'Сброс пароля',
+    hint: 'Мы пришлём ссылку, по которой можно задать новый пароль',
+    action: 'Отправить ссылку',
+    doneTitle: 'Проверьте почту',
+    doneText:
+      'Если адрес {{email}} зарегистрирован, на него придёт ссылка для смены пароля. Она действует 1 час. Загляните и в папку «Спам».',
+    backToSignIn: 'Вернуться ко входу',
+    retry: 'Изменить адрес или повторить',
+  },
 };

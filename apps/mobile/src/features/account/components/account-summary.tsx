@@ -1,0 +1,58 @@
+import type { Account, Association } from '@kalitka/api-types';
+import Phone from 'lucide-react-native/icons/phone';
+import Trees from 'lucide-react-native/icons/trees';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from '@/shared/components/ui/icon';
+import { Row } from '@/shared/components/ui/row';
+import { Text } from '@/shared/components/ui/text';
+import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
+
+import { startPhoneCall } from '../lib/phone-call';
+import { Avatar } from './avatar';
+
+export function AccountSummary({
+  account: { fullName, email, status },
+}: {
+  account: Account;
+}): ReactNode {
+  const { t } = useLocale();
+  const { isLargeText } = useTheme();
+  return (
+    <View className="flex-row items-center gap-4">
+      {!isLargeText && <Avatar fullName={fullName} size="profile" />}
+      <View className="flex-1 gap-0.5">
+        <Text variant={isLargeText ? 'bodyStrong' : 'heading'}>
+          {fullName ?? t(`account.statuses.${status}`)}
+        </Text>
+        <Text variant="label" color="mutedText">
+          {email}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function AssociationRows({
+  association: { name, region, phone },
+}: {
+  association: Association;
+}): ReactNode {
+  const { t } = useLocale();
+  return (
+    <>
+      <Row title={name} subtitle={region} leading={<IconTile icon={Trees} tone="primary" />} />
+      {!!phone && (
+        <Row
+          title={t('account.callBoard')}
+          subtitle={phone}
+          leading={<IconTile icon={Phone} tone="primary" />}
+          hasChevron
+          onPress={() => startPhoneCall(phone)}
+        />
+      )}
+    </>
+  );
+}
