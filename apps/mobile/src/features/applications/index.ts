@@ -1,2 +1,2 @@
-export const ExtraPlotSection = (): null => null;
+export { ExtraPlotSection } from './components/extra-plot-section';
 export { applicationsQuery } from './lib/queries';

@@ -4,6 +4,7 @@ import { cursorPaging } from '@/shared/api/paging';
 
 import { fetchApplications, searchAssociations } from '../services/applications-api';
 
+export const ASSOCIATION_SEARCH_KEY = 'associations';
 const SEARCH_GC_TIME_MS = 300_000;
 
 export const applicationsQuery = queryOptions({
@@ -13,7 +14,7 @@ export const applicationsQuery = queryOptions({
 
 export const createAssociationSearchQuery = (text: string) =>
   infiniteQueryOptions({
-    queryKey: ['associations', text],
+    queryKey: [ASSOCIATION_SEARCH_KEY, text],
     queryFn: ({ pageParam }) => searchAssociations(text, pageParam),
     ...cursorPaging,
     gcTime: SEARCH_GC_TIME_MS,

@@ -1,3 +1,101 @@
-export const en = {};
+export const en = {
+  title: 'Application',
+  plots: 'Plots {{numbers}}',
+  reason: "The board's reason",
+  applyAgain: 'Apply again',
+  chooseAnother: 'Choose another association',
+  search: {
+    title: 'Find association',
+    introduction: 'Your e-mail is not in a register yet. Find your association and apply to join.',
+    label: 'Name or region',
+    shortLabel: 'Name',
+    clear: 'Clear the search',
+    inn: 'INN\u00A0{{inn}}',
+    idleTitle: 'Where is your plot?',
+    idleText: "Type at least 2 letters of the association's name or region.",
+    emptyTitle: 'No associations found',
+    emptyText:
+      'Try one word of the name, or the region. If yours is not here, ask the board whether it uses Kalitka.',
+  },
+  form: {
+    fullName: 'Full name',
+    plotNumbers: 'Plot numbers',
+    plotNumbersPlaceholder: 'Such as 31, 32',
+    phone: 'Phone',
+    phoneHint: 'So that the board can reach you',
+    comment: 'Comment (optional)',
+    commentPlaceholder: 'Anything that helps the board find you',
+    submit: 'Submit application',
+  },
+  statuses: { pending: 'Pending', approved: 'Approved', rejected: 'Rejected' },
+  explanations: {
+    pending: 'Your account opens here as soon as the board approves the application.',
+    approved: 'Your account is opening.',
+    rejected: 'You can correct the application and send it again.',
+  },
+  steps: {
+    sent: 'Sent to {{name}}',
+    pending: 'The board is checking it',
+    approved: 'The board approved it',
+    rejected: 'The board rejected it',
+    opening: 'Your account opens',
+  },
+  extraPlot: {
+    title: 'Another plot of mine',
+    section: 'Applications',
+    plotNumber: 'Plot number',
+    hint: 'The plot appears in your account once the board has checked it',
+    commentPlaceholder: 'For example, when you bought or inherited it',
+  },
+};
 
-export const ru = {};
+export const ru = {
+  title: 'Заявка',
+  plots: 'Участки {{numbers}}',
+  reason: 'Причина отказа',
+  applyAgain: 'Подать заново',
+  chooseAnother: 'Выбрать другое СНТ',
+  search: {
+    title: 'Найти СНТ',
+    introduction: 'Вашей почты пока нет в реестре. Найдите своё товарищество и подайте заявку.',
+    label: 'Название или регион',
+    shortLabel: 'Название',
+    clear: 'Очистить поиск',
+    inn: 'ИНН\u00A0{{inn}}',
+    idleTitle: 'Где ваш участок?',
+    idleText: 'Введите хотя бы 2 буквы названия товарищества или региона.',
+    emptyTitle: 'Ничего не найдено',
+    emptyText:
+      'Попробуйте одно слово из названия или регион. Если вашего СНТ нет, узнайте у правления, работает ли оно с «Калиткой».',
+  },
+  form: {
+    fullName: 'Фамилия, имя и отчество',
+    plotNumbers: 'Номера участков',
+    plotNumbersPlaceholder: 'Например, 31, 32',
+    phone: 'Телефон',
+    phoneHint: 'Чтобы правление могло с вами связаться',
+    comment: 'Комментарий (по желанию)',
+    commentPlaceholder: 'Всё, что поможет правлению вас найти',
+    submit: 'Отправить заявку',
+  },
+  statuses: { pending: 'На рассмотрении', approved: 'Одобрена', rejected: 'Отклонена' },
+  explanations: {
+    pending: 'Личный кабинет откроется здесь, как только правление одобрит заявку.',
+    approved: 'Открываем личный кабинет.',
+    rejected: 'Заявку можно исправить и отправить снова.',
+  },
+  steps: {
+    sent: 'Отправлена в {{name}}',
+    pending: 'Правление проверяет заявку',
+    approved: 'Правление одобрило заявку',
+    rejected: 'Правление отклонило заявку',
+    opening: 'Откроется личный кабинет',
+  },
+  extraPlot: {
+    title: 'Ещё один мой участок',
+    section: 'Заявки',
+    plotNumber: 'Номер участка',
+    hint: 'Участок появится в кабинете, когда правление его проверит',
+    commentPlaceholder: 'Например, когда вы его купили или унаследовали',
+  },
+};

@@ -1,0 +1,1 @@
+export { FindAssociationScreen as default } from '@/features/applications/screens/find-association-screen';

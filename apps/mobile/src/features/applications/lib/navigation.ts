@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openJoinForm(associationId: string): void {
+  router.navigate({ pathname: '/apply', params: { associationId } });
+}
