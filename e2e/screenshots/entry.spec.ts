@@ -1,5 +1,5 @@
-import { expect, fillField, pressButton } from '../support/test';
-import { defineScene, waitUntilLoaded } from './capture';
+import { expect, fillField, findText, pressButton } from '../support/test';
+import { defineScene, interceptApi, waitUntilLoaded } from './capture';
 
 defineScene('sign in and sign up', async ({ page, text, open, capture }) => {
   await open('/', null);
@@ -14,6 +14,20 @@ defineScene('sign in and sign up', async ({ page, text, open, capture }) => {
   await capture('sign-up');
   await pressButton(page, text.auth.signUp);
   await capture('sign-up-refused');
+});
+
+defineScene('forgot password', async ({ page, text, open, capture }) => {
+  await interceptApi(page, /^\/auth\/reset$/, { status: 202, json: {} });
+  await open('/', null);
+  await pressButton(page, text.auth.forgotPassword);
+  await capture('forgot-password');
+  await pressButton(page, text.auth.reset.action);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('forgot-password-refused');
+  await fillField(page, text.auth.email, 'anna@example.com');
+  await pressButton(page, text.auth.reset.action);
+  await expect(findText(page, text.auth.reset.doneTitle)).toBeVisible();
+  await capture('forgot-password-done');
 });
 
 defineScene('not found', async ({ page, open, capture }) => {
