@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { useAccount } from '@/features/account';
+import { AccountLocaleSync, useAccount } from '@/features/account';
 import { PushBanner, startLiveUpdates } from '@/features/live';
 import { OfflinePrefetch } from '@/features/offline';
 import { useServices } from '@/shared/lib/services';
@@ -20,6 +20,7 @@ export function SessionServices({
 
   return (
     <>
+      <AccountLocaleSync />
       {isMember && <OfflinePrefetch />}
       {isMember && areNotificationsEnabled && <PushBanner token={token} />}
     </>
