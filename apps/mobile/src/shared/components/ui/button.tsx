@@ -19,10 +19,13 @@ const variants = {
 const disabledVariant = { className: 'bg-muted', color: 'mutedText' } as const;
 
 const sizeClassNames = {
-  regular: 'min-h-button px-5',
+  regular: 'min-h-button min-w-24 px-5',
   compact: 'min-h-touch px-4',
-  inline: 'min-h-touch min-w-touch',
+  inline: 'min-h-touch',
 };
+
+/** Widens a short label such as "All" to a full touch target. */
+const INLINE_HIT_SLOP = { left: 16, right: 16 };
 
 export type ButtonProps = {
   label: string;
@@ -54,6 +57,7 @@ export function Button({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
+      hitSlop={size === 'inline' ? INLINE_HIT_SLOP : undefined}
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-card py-2 active:opacity-70 ${sizeClassNames[size]} ${className}`}

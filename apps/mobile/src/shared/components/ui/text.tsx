@@ -21,12 +21,14 @@ export function Text({
   isUnderlined,
   ...props
 }: TextProps): ReactNode {
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, isLargeText } = useTheme();
   return (
     <NativeText
       {...props}
       // getTextStyle has already applied the system's text size.
       allowFontScaling={false}
+      // At large sizes a long Russian word can be wider than its line.
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
       style={[
         getTextStyle(variant, fontScale),
         { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
