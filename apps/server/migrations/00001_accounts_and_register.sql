@@ -55,7 +55,7 @@ CREATE TABLE members (
     association_id uuid NOT NULL REFERENCES associations,
     external_id text NOT NULL,
     content_hash bytea NOT NULL,
-    user_id uuid UNIQUE REFERENCES users ON DELETE SET NULL,
+    user_id uuid REFERENCES users ON DELETE SET NULL,
     email text,
     full_name text NOT NULL,
     phone text,
@@ -65,6 +65,8 @@ CREATE TABLE members (
     UNIQUE (id, association_id)
 );
 CREATE INDEX ON members (email);
+-- Partial, or the planner can answer `user_id IS NULL` by reading every association's unlinked entries.
+CREATE UNIQUE INDEX ON members (user_id) WHERE user_id IS NOT NULL;
 
 CREATE TABLE plot_ownerships (
     member_id uuid NOT NULL,

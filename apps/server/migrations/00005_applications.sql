@@ -7,6 +7,16 @@ CREATE FUNCTION fold_search_text(source text) RETURNS text
 ALTER TABLE associations
     ADD COLUMN search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (fold_search_text(name || ' ' || region)) STORED;
 
+-- Every pair of adjacent characters within a word. pg_trgm would need three characters, and sees no
+-- Cyrillic letters under the C locale.
+CREATE FUNCTION list_bigrams(source text) RETURNS text[]
+    LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+    RETURN ARRAY(
+        SELECT substr(source, start, 2) FROM generate_series(1, length(source) - 1) AS start
+        WHERE strpos(substr(source, start, 2), ' ') = 0);
+
+CREATE INDEX ON associations USING gin (list_bigrams(search_text)) WITH (fastupdate = off);
+
 CREATE TABLE applications (
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -40,8 +40,9 @@ func (s *Service) Search(ctx context.Context, query string, cursor *string, limi
 		return page, violations.Err()
 	}
 	patterns := convert.MapSlice(words, func(word string) string { return "%" + likeEscaper.Replace(word) + "%" })
-	// The subquery folds each pattern once, not for each row.
+	// The bigram index narrows the rows, and LIKE decides. The subqueries run once, not for each row.
 	matches := s.db.WithContext(ctx).Table("associations").Select("id, name, region, inn").
+		Where(`list_bigrams(search_text) @> (SELECT list_bigrams(fold_search_text(?) COLLATE "C"))`, strings.Join(words, " ")).
 		Where("search_text LIKE ALL (ARRAY(SELECT fold_search_text(unnest(?::text[]))))", database.ToArray(patterns))
 	if cursor != nil {
 		lastID, err := uuid.Parse(*cursor)

@@ -43,6 +43,7 @@ func TestSearchAssociations_MatchesTypedQueries(t *testing.T) {
 		"область":         {dawn, birch},
 		"заря 2":          {dawn},
 		"Заря – 2":        {dawn},
+		"я 2":             {dawn},
 		"tULA":            {harvest},
 		"0%":              {harvest},
 		"%%":              {},
