@@ -30,8 +30,8 @@ const hasReadersCondition = "(plot_id IS NOT NULL OR thread_user_id IS NOT NULL)
 // CreateUserLink returns a signed link to an upload that the user may read now.
 func (s *Service) CreateUserLink(ctx context.Context, user principal.User, uploadID uuid.UUID) (string, error) {
 	return s.createLink(uploadID, s.db.WithContext(ctx).Where(
-		"(state = ? AND uploader_user_id = ?) OR thread_user_id = ? OR "+register.OwnedPlotCondition,
-		stateStored, user.ID, user.ID, user.MemberID))
+		"(state = ? AND uploader_user_id = ?) OR (thread_user_id = ? AND association_id = ?) OR "+register.OwnedPlotCondition,
+		stateStored, user.ID, user.ID, user.AssociationID, user.MemberID))
 }
 
 // CreateBoardLink returns a signed link to an attached upload, or to one of the board's own.

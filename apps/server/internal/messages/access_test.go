@@ -81,6 +81,16 @@ func TestThread_IsHiddenAfterMoveToAnotherAssociation(t *testing.T) {
 	requireUnreachable(t, f, thread.ID)
 }
 
+func TestThread_FilesAreHiddenAfterMoveToAnotherAssociation(t *testing.T) {
+	f := createFixture(t)
+	upload := f.board.Upload("minutes.pdf", apitest.SamplePDF)
+	f.createReply(f.createThread().ID, apitest.Object{"attachmentId": upload.ID})
+
+	f.moveMemberToAnotherAssociation()
+
+	f.member.GetUploadURL(upload.ID).RequireStatus(http.StatusNotFound)
+}
+
 func TestCreateReply_RefusesThreadOfUserWhoLeft(t *testing.T) {
 	f := createFixture(t)
 	thread := f.createThread()
