@@ -9,6 +9,7 @@ import (
 	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/pagination"
 	"kalitka/server/internal/recordsapi"
+	"kalitka/server/internal/register"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -106,13 +107,8 @@ func checkSequence(tx *gorm.DB, reading Reading) error {
 
 func selectSubmissions(db *gorm.DB, associationID uuid.UUID) *gorm.DB {
 	return db.Table("readings").
-		Select(`readings.*, meters.external_id AS meter_external_id, plots.external_id AS plot_external_id, (
-			SELECT json_build_object(
-				'email', users.email, 'emailConfirmed', users.email_confirmed,
-				'memberExternalId', members.external_id, 'fullName', members.full_name)
-			FROM users LEFT JOIN members ON members.user_id = users.id AND members.association_id = readings.association_id
-			WHERE users.id = readings.submitted_by
-		) AS author`).
+		Select("readings.*, meters.external_id AS meter_external_id, plots.external_id AS plot_external_id, "+register.BuildAuthorColumn("submitter")).
+		Joins("CROSS JOIN LATERAL (SELECT readings.submitted_by AS user_id, readings.association_id) AS submitter").
 		Joins("JOIN meters ON meters.id = readings.meter_id JOIN plots ON plots.id = meters.plot_id").
 		Where("readings.association_id = ? AND readings.external_id IS NULL", associationID)
 }
