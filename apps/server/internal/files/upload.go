@@ -26,6 +26,9 @@ func (s *Service) CreateUpload(ctx context.Context, uploader Uploader, form *mul
 	if err != nil {
 		return Upload{}, fmt.Errorf("create temporary file: %w", err)
 	}
+	// An unlinked file stays usable while it is open, and a killed process leaves none behind.
+	// Windows refuses to remove an open file, so the removal is repeated after Close.
+	_ = os.Remove(temporaryFile.Name())
 	// A failure here must not fail an upload that is already stored.
 	defer func() { _ = errors.Join(temporaryFile.Close(), os.Remove(temporaryFile.Name())) }()
 
