@@ -64,12 +64,22 @@ func (e *Error) Error() string {
 	return fmt.Sprintf("%s: %v", e.Code, e.Violations)
 }
 
-// Violations collects refused fields, so that one response names all of them.
+// MaxViolations bounds an error response. It allows one violation for each item of a full batch.
+const MaxViolations = 1000
+
+// Violations collects refused fields, so that one response names all of them, up to MaxViolations.
 type Violations []Violation
 
 // Add records that field breaks the rule named by code.
 func (v *Violations) Add(field, code string, params Params) {
-	*v = append(*v, Violation{Field: field, Code: code, Params: params})
+	if !v.IsFull() {
+		*v = append(*v, Violation{Field: field, Code: code, Params: params})
+	}
+}
+
+// IsFull reports whether Add ignores further violations.
+func (v *Violations) IsFull() bool {
+	return len(*v) >= MaxViolations
 }
 
 // Err returns nil if nothing was added.

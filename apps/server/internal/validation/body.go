@@ -29,11 +29,11 @@ func ReadJSONBody(body io.Reader, schema *openapi3.Schema) ([]byte, error) {
 	var value any = map[string]any{}
 	if len(content) > 0 {
 		if err := json.Unmarshal(content, &value); err != nil {
-			return nil, &apperror.Error{Kind: apperror.Invalid, Code: "body_malformed", Params: apperror.Params{"Cause": err.Error()}}
+			return nil, &apperror.Error{Kind: apperror.Invalid, Code: "body_malformed", Params: apperror.Params{"Cause": truncateQuote(err.Error())}}
 		}
 	}
 	var violations apperror.Violations
-	value = normalizeValue(value, nil, &violations)
+	value = normalizeValue(schema, value, nil, &violations)
 	checkSchema(schema, value, nil, &violations)
 	if err := violations.Err(); err != nil {
 		return nil, err
@@ -51,7 +51,8 @@ func convertReadError(err error) error {
 	return apperror.New(apperror.Invalid, "body_unreadable")
 }
 
-func normalizeValue(value any, path []string, violations *apperror.Violations) any {
+// normalizeValue descends only where schema does, which bounds the depth.
+func normalizeValue(schema *openapi3.Schema, value any, path []string, violations *apperror.Violations) any {
 	switch typed := value.(type) {
 	case string:
 		if !IsStorableText(typed) {
@@ -63,12 +64,17 @@ func normalizeValue(value any, path []string, violations *apperror.Violations) a
 		}
 		return strings.TrimSpace(typed)
 	case []any:
+		if schema.Items == nil {
+			return value
+		}
 		for index, element := range typed {
-			typed[index] = normalizeValue(element, append(path, strconv.Itoa(index)), violations)
+			typed[index] = normalizeValue(schema.Items.Value, element, append(path, strconv.Itoa(index)), violations)
 		}
 	case map[string]any:
 		for key, field := range typed {
-			typed[key] = normalizeValue(field, append(path, key), violations)
+			if property, isKnown := schema.Properties[key]; isKnown {
+				typed[key] = normalizeValue(property.Value, field, append(path, key), violations)
+			}
 			if typed[key] == nil || typed[key] == "" {
 				delete(typed, key)
 			}

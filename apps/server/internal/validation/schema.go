@@ -21,14 +21,22 @@ const (
 	maxYear = 2200
 )
 
+const maxQuoteLength = 100
+
 // The built-in date formats are regular expressions that accept 31 February.
-var schemaOptions = []openapi3.SchemaValidationOption{
-	openapi3.MultiErrors(),
-	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
-		"uuid":      openapi3.NewCallbackValidator(uuid.Validate),
-		"date":      newTimeValidator(time.DateOnly),
-		"date-time": newTimeValidator(time.RFC3339),
-	}),
+var formatValidators = openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+	"uuid":      openapi3.NewCallbackValidator(validateUUID),
+	"date":      newTimeValidator(time.DateOnly),
+	"date-time": newTimeValidator(time.RFC3339),
+})
+
+// validateUUID refuses the nil UUID, which GORM takes for a primary key that is not set.
+func validateUUID(text string) error {
+	id, err := uuid.Parse(text)
+	if err == nil && id == uuid.Nil {
+		return errors.New("the nil UUID names no record")
+	}
+	return err
 }
 
 func newTimeValidator(layout string) openapi3.StringFormatValidator {
@@ -41,46 +49,55 @@ func newTimeValidator(layout string) openapi3.StringFormatValidator {
 	})
 }
 
-func checkSchema(schema *openapi3.Schema, value any, basePath []string, violations *apperror.Violations) {
-	for _, schemaError := range flattenErrors(schema.VisitJSON(value, schemaOptions...)) {
-		path := slices.Concat(basePath, schemaError.JSONPointer())
-		object, isObject := schemaError.Value.(map[string]any)
-		if !isObject || schemaError.SchemaField != "properties" {
-			code, params := describeError(schemaError)
-			violations.Add(formatPath(path), code, params)
-			continue
+// checkSchema asks the library for its first error only, and then descends to name the others.
+// openapi3.MultiErrors would build millions of errors for a large invalid body.
+func checkSchema(schema *openapi3.Schema, value any, path []string, violations *apperror.Violations) {
+	if violations.IsFull() {
+		return
+	}
+	err := schema.VisitJSON(value, formatValidators)
+	if err == nil {
+		return
+	}
+	schemaError, ok := errors.AsType[*openapi3.SchemaError](err)
+	if !ok {
+		violations.Add(formatPath(path), "field_type", apperror.Params{"Expected": err.Error()})
+		return
+	}
+	object, isObject := value.(map[string]any)
+	elements, isArray := value.([]any)
+	switch {
+	case isObject && schema.Type.Is(openapi3.TypeObject):
+		checkFields(schema, object, path, violations)
+	case isArray && len(schemaError.JSONPointer()) > 0:
+		for index, element := range elements {
+			checkSchema(schema.Items.Value, element, append(path, strconv.Itoa(index)), violations)
 		}
-		// The error for an unknown field points at its object and names the field only in prose.
-		for _, key := range slices.Sorted(maps.Keys(object)) {
-			if strings.Contains(schemaError.Reason, strconv.Quote(key)) {
-				violations.Add(formatPath(append(path, key)), "field_unknown", nil)
-			}
-		}
+	default:
+		code, params := describeError(schemaError)
+		violations.Add(formatPath(path), code, params)
 	}
 }
 
-func flattenErrors(err error) []*openapi3.SchemaError {
-	if err == nil {
-		return nil
-	}
-	if children, ok := err.(openapi3.MultiError); ok { //nolint:errorlint // errors.As would descend into one child only.
-		var flattened []*openapi3.SchemaError
-		for _, child := range children {
-			flattened = append(flattened, flattenErrors(child)...)
+// checkFields relies on every request object being closed, with `additionalProperties: false`.
+func checkFields(schema *openapi3.Schema, object map[string]any, path []string, violations *apperror.Violations) {
+	for _, key := range slices.Sorted(maps.Keys(object)) {
+		if property, isKnown := schema.Properties[key]; isKnown {
+			checkSchema(property.Value, object[key], append(path, key), violations)
+		} else if !violations.IsFull() {
+			violations.Add(formatPath(append(path, truncateQuote(key))), "field_unknown", nil)
 		}
-		return flattened
 	}
-	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		return []*openapi3.SchemaError{schemaError}
+	for _, key := range schema.Required {
+		if _, isPresent := object[key]; !isPresent {
+			violations.Add(formatPath(append(path, key)), "field_required", nil)
+		}
 	}
-	return []*openapi3.SchemaError{{Schema: &openapi3.Schema{Description: err.Error()}, SchemaField: "pattern"}}
 }
 
 func describeError(schemaError *openapi3.SchemaError) (string, apperror.Params) {
 	schema := schemaError.Schema
 	switch schemaError.SchemaField {
-	case "required":
-		return "field_required", nil
 	case "minLength":
 		return "field_min_length", apperror.Params{"Limit": schema.MinLength}
 	case "maxLength":
@@ -112,4 +129,9 @@ func formatPath(path []string) string {
 		return "body"
 	}
 	return strings.Join(path, "/")
+}
+
+// truncateQuote bounds text of the request that an error repeats.
+func truncateQuote(text string) string {
+	return fmt.Sprintf("%.*s", maxQuoteLength, text)
 }
