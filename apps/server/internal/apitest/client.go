@@ -24,6 +24,8 @@ type Client struct {
 	Token   string
 	Header  http.Header
 	tb      testing.TB
+
+	allowsNetworkError bool
 }
 
 // Response is a completed call.
@@ -49,6 +51,13 @@ func (c *Client) WithHeader(name, value string) *Client {
 	copied := *c
 	copied.Header = c.Header.Clone()
 	copied.Header.Set(name, value)
+	return &copied
+}
+
+// AllowNetworkError returns a copy of the client that reports a lost connection as a Response with Status 0.
+func (c *Client) AllowNetworkError() *Client {
+	copied := *c
+	copied.allowsNetworkError = true
 	return &copied
 }
 
@@ -83,6 +92,9 @@ func (c *Client) Send(method, path string, body any) Response {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
 	httpResponse, err := httpClient.Do(request)
+	if err != nil && c.allowsNetworkError {
+		return Response{tb: c.tb}
+	}
 	require.NoError(c.tb, err)
 	responseBody, err := io.ReadAll(httpResponse.Body)
 	require.NoError(c.tb, err)

@@ -42,10 +42,16 @@ type Option func(*server.Dependencies)
 // It runs no job until StartJobs.
 func StartServer(tb testing.TB, options ...Option) *Server {
 	tb.Helper()
+	return StartServerOnDatabase(tb, CreateDatabase(tb), options...)
+}
+
+// StartServerOnDatabase is StartServer on a migrated database that the test provides.
+func StartServerOnDatabase(tb testing.TB, databaseURL string, options ...Option) *Server {
+	tb.Helper()
 	redis := miniredis.RunT(tb)
 	return startInstance(tb, redis, server.Dependencies{
 		Config: config.Config{
-			Database:       config.Database{URL: CreateDatabase(tb)},
+			Database:       config.Database{URL: databaseURL},
 			Storage:        config.Storage{URL: "file://" + tb.TempDir()},
 			JWTSecret:      "test-secret-of-at-least-32-bytes!",
 			RedisURL:       "redis://" + redis.Addr(),
