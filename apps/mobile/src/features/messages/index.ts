@@ -1,4 +1,4 @@
-export const useUnreadCount = (): number => 0;
-export const UnreadMessagesRow = (): null => null;
+export { UnreadMessagesRow } from './components/unread-messages-row';
 export { applyMessageEvent } from './lib/message-cache';
 export { createMessagesQuery, threadsQuery } from './lib/queries';
+export { useUnreadCount } from './lib/use-unread-count';

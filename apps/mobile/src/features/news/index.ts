@@ -1,2 +1,2 @@
-export const LatestNewsSection = (): null => null;
+export { LatestNewsSection } from './components/latest-news-section';
 export { newsQuery } from './lib/queries';

@@ -1,2 +1,2 @@
-export const OpenVoteRows = (): null => null;
+export { OpenVoteRows } from './components/open-vote-rows';
 export { closedVotesQuery, openVotesQuery } from './lib/queries';

@@ -11,12 +11,12 @@ type DetailOptions<Item> = {
   initialDataUpdatedAt: () => number | undefined;
   staleTime: number;
   gcTime: number;
-  meta: { isTransient: true };
 };
 
 /**
  * Spread into the query of one record, so that it opens at once, and offline, from the newest of
- * the lists under `listKeys` that holds it. The lists stay the only stored copy.
+ * the lists under `listKeys` that holds it. The query ends with its screen, so that a
+ * later visit never prefers it to a newer list.
  */
 export function seedFromLists<Item extends Identified>(
   id: string,
@@ -37,7 +37,6 @@ export function seedFromLists<Item extends Identified>(
     initialDataUpdatedAt: () => findNewestCopy()?.updatedAt,
     staleTime: 0,
     gcTime: 0,
-    meta: { isTransient: true },
   };
 }
 

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -7,9 +7,9 @@ import { View } from 'react-native';
 
 import { EmailConfirmationNotice } from '@/features/account';
 import { DebtCard, NoPlots, plotsQuery } from '@/features/billing';
-import { UnreadMessagesRow } from '@/features/messages';
-import { LatestNewsSection } from '@/features/news';
-import { OpenVoteRows } from '@/features/votes';
+import { threadsQuery } from '@/features/messages';
+import { newsQuery } from '@/features/news';
+import { openVotesQuery } from '@/features/votes';
 import { QueryContent } from '@/shared/components/screen/query-content';
 import { ScrollScreen } from '@/shared/components/screen/scroll-screen';
 import { Button } from '@/shared/components/ui/button';
@@ -17,12 +17,16 @@ import { SkeletonRows, SkeletonShape } from '@/shared/components/ui/skeleton';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { useTheme } from '@/shared/theme/theme';
 
+import { ActivitySections } from '../components/activity-sections';
 import { AssociationHeader } from '../components/association-header';
 
 export function HomeScreen(): ReactNode {
   const plots = useQuery(plotsQuery);
+  const votes = useInfiniteQuery(openVotesQuery);
+  const threads = useInfiniteQuery(threadsQuery);
+  const news = useInfiniteQuery(newsQuery);
   return (
-    <ScrollScreen header={<AssociationHeader />} queries={[plots]}>
+    <ScrollScreen header={<AssociationHeader />} queries={[plots, votes, threads, news]}>
       <QueryContent query={plots} skeleton={<HomeSkeleton />}>
         {(allPlots) => (
           <>
@@ -35,11 +39,7 @@ export function HomeScreen(): ReactNode {
               <NoPlots />
             )}
             <EmailConfirmationNotice />
-            <View>
-              <OpenVoteRows />
-              <UnreadMessagesRow />
-              <LatestNewsSection />
-            </View>
+            <ActivitySections queries={[votes, threads, news]} />
           </>
         )}
       </QueryContent>

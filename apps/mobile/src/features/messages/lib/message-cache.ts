@@ -21,7 +21,22 @@ export function cacheNewThread(thread: Thread): void {
   void refreshThreadList();
 }
 
-export function refreshThreadList(): Promise<void> {
+/** Clears the thread's count at once; the refresh restores any message that arrived meanwhile. */
+export function cacheThreadRead(threadId: string): void {
+  queryClient.setQueryData(threadsQuery.queryKey, (data) => {
+    const readCount = flattenPages(data).find(({ id }) => id === threadId)?.unreadCount;
+    if (!data || !readCount) return undefined;
+    const pages = data.pages.map((page) => ({
+      ...page,
+      unreadCount: page.unreadCount - readCount,
+      items: page.items.map((item) => (item.id === threadId ? { ...item, unreadCount: 0 } : item)),
+    }));
+    return { ...data, pages };
+  });
+  void refreshThreadList();
+}
+
+function refreshThreadList(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: threadsQuery.queryKey, exact: true });
 }
 

@@ -1,10 +1,11 @@
-import type { Thread } from '@kalitka/api-types';
+import type { MessageList, Thread } from '@kalitka/api-types';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { seedFromLists, shareItemsById } from '@/shared/api/list-cache';
 import { cursorPaging } from '@/shared/api/paging';
 
-import { fetchMessages, fetchThread, fetchThreads } from '../services/messages-api';
+import { fetchThread, fetchThreads } from '../services/messages-api';
+import { loadMessagePage } from './load-message-page';
 
 export const threadsQuery = infiniteQueryOptions({
   queryKey: ['threads'],
@@ -23,7 +24,8 @@ export const createThreadQuery = (threadId: string) =>
 export const createMessagesQuery = (threadId: string) =>
   infiniteQueryOptions({
     queryKey: ['threads', 'messages', threadId],
-    queryFn: ({ pageParam }) => fetchMessages(threadId, pageParam),
+    queryFn: ({ client, queryKey, pageParam }): Promise<MessageList> =>
+      loadMessagePage(threadId, pageParam, client.getQueryData(queryKey)),
     structuralSharing: shareItemsById,
     ...cursorPaging,
   });

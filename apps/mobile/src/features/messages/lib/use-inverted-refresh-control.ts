@@ -1,0 +1,1 @@
+export { useRefreshControl as useInvertedRefreshControl } from '@/shared/components/screen/use-refresh-control';

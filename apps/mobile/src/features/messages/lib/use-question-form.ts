@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod/v3';
+
+import { createRequiredTextSchema, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/shared/forms/schemas';
+import { useClientId } from '@/shared/forms/use-client-id';
+import { type FormSubmit, useFormSubmit } from '@/shared/forms/use-form-submit';
+import { useLocale } from '@/shared/i18n/use-locale';
+
+import { createThread } from '../services/messages-api';
+import { cacheNewThread } from './message-cache';
+import { type Attachment, useAttachment } from './use-attachment';
+
+export type Question = { subject: string; text: string };
+
+type QuestionForm = FormSubmit & { form: UseFormReturn<Question>; attachment: Attachment };
+
+export function useQuestionForm(
+  defaultValues: Question,
+  onSent: (threadId: string) => void,
+): QuestionForm {
+  const { t } = useLocale();
+  const schema = z.object({
+    subject: createRequiredTextSchema(t, MAX_NAME_LENGTH),
+    text: createRequiredTextSchema(t, MAX_TEXT_LENGTH),
+  });
+  const form = useForm<Question>({ resolver: zodResolver(schema), defaultValues });
+  const attachment = useAttachment();
+  const sendWithId = useClientId();
+  const formSubmit = useFormSubmit(form, async (question) => {
+    const thread = await attachment.sendWithFile((attachmentId) =>
+      sendWithId((id) => createThread({ id, ...question, attachmentId })),
+    );
+    cacheNewThread(thread);
+    onSent(thread.id);
+  });
+  return { form, attachment, ...formSubmit };
+}

@@ -1,0 +1,39 @@
+import type { Vote } from '@kalitka/api-types';
+import type { ReactNode } from 'react';
+
+import { useAccount } from '@/features/account';
+import { Notice } from '@/shared/components/ui/notice';
+import { useLocale } from '@/shared/i18n/use-locale';
+
+import { getBallotChoices } from '../lib/vote-rules';
+import { QuestionResult } from './question-result';
+import { QuorumCard } from './quorum-card';
+import { VoteHeading } from './vote-heading';
+
+/** Shows the figures only: whether a decision passed is for the minutes to say. */
+export function VoteResults({ vote }: { vote: Vote }): ReactNode {
+  const { t } = useLocale();
+  const account = useAccount().data;
+  const ownChoices = getBallotChoices(vote.ownBallot);
+  // The server withholds the member's ballot from an unconfirmed account.
+  const hasNotVoted = !vote.ownBallot && account?.emailConfirmed && account.canVote;
+  return (
+    <>
+      <VoteHeading
+        vote={vote}
+        phase="closed"
+        detail={hasNotVoted ? t('votes.results.noOwnBallot') : undefined}
+      />
+      <QuorumCard vote={vote} />
+      {vote.questions.map((question, index) => (
+        <QuestionResult
+          key={question.id}
+          question={question}
+          number={index + 1}
+          ownChoice={ownChoices[question.id]}
+        />
+      ))}
+      <Notice text={t('votes.results.note')} />
+    </>
+  );
+}
