@@ -1,1 +1,3 @@
-export const PlotMetersSection = (_props: { plot: unknown }): null => null;
+export { PlotMetersSection } from './components/plot-meters-section';
+export { createReadingsQuery, metersQuery } from './lib/queries';
+export { useDraftRecovery } from './lib/use-draft-recovery';

@@ -1,0 +1,1 @@
+export { SubmitReadingScreen as default } from '@/features/meters/screens/submit-reading-screen';

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+
+export function openHistory(meterId: string): void {
+  router.navigate({ pathname: '/meters/[id]', params: { id: meterId } });
+}
+
+export function openReadingForm(meterId: string): void {
+  router.navigate({ pathname: '/meters/[id]/submit', params: { id: meterId } });
+}
+
+/** Leaves the form for the history, which is not opened twice if the member came from it. */
+export function showSentReading(meterId: string, sentReadingId: string): void {
+  router.dismissTo({ pathname: '/meters/[id]', params: { id: meterId, sentReadingId } });
+}
+
+export function openQuestion(subject: string, text: string): void {
+  router.navigate({ pathname: '/new-question', params: { subject, text } });
+}
