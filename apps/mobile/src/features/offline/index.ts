@@ -1,1 +1,1 @@
-export const OfflinePrefetch = (): null => null;
+export { OfflinePrefetch } from './components/offline-prefetch';
