@@ -18,8 +18,9 @@ import (
 const (
 	poolSize       = 16
 	connectTimeout = 5 * time.Second
-	// insertBatchSize keeps an INSERT below PostgreSQL's 65,535 parameters.
-	insertBatchSize = 250
+	// insertBatchSize is small because each connection keeps a prepared INSERT for every row count
+	// that it has seen, and their memory grows with the square of this number.
+	insertBatchSize = 50
 )
 
 // Open connects to databaseURL and checks that the server answers.
@@ -31,7 +32,7 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUID))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerEncoders))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	if err := pool.PingContext(ctx); err != nil {
