@@ -13,7 +13,7 @@ import (
 
 // guardRoutes denies by default: it authenticates and then validates every request before its handler.
 func guardRoutes(options RouterOptions) echo.MiddlewareFunc {
-	operations := buildOperations()
+	operations, shapes := buildOperations(), newShapeChecker()
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) error {
 			request := c.Request()
@@ -30,10 +30,7 @@ func guardRoutes(options RouterOptions) echo.MiddlewareFunc {
 				return err
 			}
 			c.SetRequest(request.WithContext(ctx))
-			if err := checkShape(c, operation); err != nil {
-				return err
-			}
-			return next(c)
+			return shapes.checkAndServe(c, operation, next)
 		}
 	}
 }

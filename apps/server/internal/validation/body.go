@@ -3,6 +3,7 @@
 package validation
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"io"
@@ -19,13 +20,45 @@ import (
 	"golang.org/x/text/transform"
 )
 
-// ReadJSONBody reads a body, checks it against schema and returns it in canonical form: strings
-// trimmed, null and blank fields removed. An empty body reads as an empty object.
-func ReadJSONBody(body io.Reader, schema *openapi3.Schema) ([]byte, error) {
+// pathCapacity lets the paths of all fields share one array.
+const pathCapacity = 8
+
+// Body is a checked request body. The generated handlers bind its ValidatedValue, which saves
+// encoding it and decoding it again. They read it as JSON only if that fails.
+type Body struct {
+	value   any
+	encoded io.Reader
+}
+
+// ValidatedValue implements the interface that the generated handlers look for.
+func (b *Body) ValidatedValue() any { return b.value }
+
+func (b *Body) Read(buffer []byte) (int, error) {
+	if b.encoded == nil {
+		content, err := json.Marshal(b.value)
+		if err != nil {
+			return 0, err
+		}
+		b.encoded = bytes.NewReader(content)
+	}
+	return b.encoded.Read(buffer)
+}
+
+// Close implements io.Closer.
+func (*Body) Close() error { return nil }
+
+// ReadText reads a whole body, which must be UTF-8, and drops its byte order mark.
+func ReadText(body io.Reader) ([]byte, error) {
 	content, err := io.ReadAll(transform.NewReader(body, transform.Chain(encoding.UTF8Validator, unicode.UTF8BOM.NewDecoder())))
 	if err != nil {
 		return nil, convertReadError(err)
 	}
+	return content, nil
+}
+
+// ParseJSONBody checks content against schema and returns it in canonical form: strings trimmed,
+// null and blank fields removed. Empty content reads as an empty object.
+func ParseJSONBody(content []byte, schema *openapi3.Schema) (*Body, error) {
 	var value any = map[string]any{}
 	if len(content) > 0 {
 		if err := json.Unmarshal(content, &value); err != nil {
@@ -33,12 +66,12 @@ func ReadJSONBody(body io.Reader, schema *openapi3.Schema) ([]byte, error) {
 		}
 	}
 	var violations apperror.Violations
-	value = normalizeValue(schema, value, nil, &violations)
+	value = normalizeValue(schema, value, make([]string, 0, pathCapacity), &violations)
 	checkSchema(schema, value, nil, &violations)
 	if err := violations.Err(); err != nil {
 		return nil, err
 	}
-	return json.Marshal(value)
+	return &Body{value: value}, nil
 }
 
 func convertReadError(err error) error {
@@ -60,9 +93,17 @@ func normalizeValue(schema *openapi3.Schema, value any, path []string, violation
 		}
 		// Spaces are part of a password.
 		if len(path) == 1 && path[0] == "password" {
-			return typed
+			return value
 		}
-		return strings.TrimSpace(typed)
+		// Returning value, not typed, saves an allocation for each string.
+		if trimmed := strings.TrimSpace(typed); trimmed != typed {
+			return trimmed
+		}
+	case float64:
+		// The binder formats a float64 of a million or more with an exponent, and then refuses it as an integer.
+		if integer := int64(typed); float64(integer) == typed {
+			return integer
+		}
 	case []any:
 		if schema.Items == nil {
 			return value
@@ -73,9 +114,10 @@ func normalizeValue(schema *openapi3.Schema, value any, path []string, violation
 	case map[string]any:
 		for key, field := range typed {
 			if property, isKnown := schema.Properties[key]; isKnown {
-				typed[key] = normalizeValue(property.Value, field, append(path, key), violations)
+				field = normalizeValue(property.Value, field, append(path, key), violations)
+				typed[key] = field
 			}
-			if typed[key] == nil || typed[key] == "" {
+			if field == nil || field == "" {
 				delete(typed, key)
 			}
 		}
