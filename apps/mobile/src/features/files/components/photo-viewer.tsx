@@ -49,7 +49,13 @@ export function PhotoViewer({ title, photo, onClose }: PhotoViewerProps): ReactN
             onAccessibilityEscape={onClose}
           >
             {'uri' in photo ? (
-              <Image alt={title} source={photo} contentFit="contain" style={{ flex: 1 }} />
+              <Image
+                accessible
+                accessibilityLabel={title}
+                source={photo}
+                contentFit="contain"
+                style={{ flex: 1 }}
+              />
             ) : (
               <UploadedPhoto uploadId={photo.uploadId} label={title} />
             )}
@@ -89,7 +95,8 @@ function UploadedPhoto({ uploadId, label }: { uploadId: string; label: string })
       <View className="flex-1 justify-center">
         {!isLoaded && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
         <Image
-          alt={label}
+          accessible
+          accessibilityLabel={label}
           source={source.data}
           contentFit="contain"
           style={StyleSheet.absoluteFill}

@@ -42,9 +42,7 @@ function Thumbnail({
       className={`items-center justify-center overflow-hidden rounded-tile bg-muted ${sizeClassNames[size]}`}
     >
       {fallback}
-      {source && (
-        <Image testID="thumbnail" alt="" source={source} style={StyleSheet.absoluteFill} />
-      )}
+      {source && <Image testID="thumbnail" source={source} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

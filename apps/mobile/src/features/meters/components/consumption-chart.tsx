@@ -26,6 +26,7 @@ export function ConsumptionChart({ months, type }: ConsumptionChartProps): React
       thousandths === undefined
         ? []
         : {
+            month,
             label: formatPeriod(month, 'month', language),
             value: formatQuantity(convertToDecimal(thousandths), type, language),
           },
@@ -41,7 +42,7 @@ export function ConsumptionChart({ months, type }: ConsumptionChartProps): React
       <View className="flex-row items-start gap-2">
         <View className="flex-1 gap-0.5">
           <Text variant="label" color="mutedText">
-            {t('meters.chart.used', { month: latest.label })}
+            {t('meters.chart.used', { month: formatPattern(latest.month, 'LLLL yyyy', language) })}
           </Text>
           <Text variant="title">{latest.value}</Text>
         </View>
@@ -61,8 +62,8 @@ export function ConsumptionChart({ months, type }: ConsumptionChartProps): React
         text={t('meters.chart.note')}
         onClose={() => setIsListOpen(false)}
       >
-        {entries.map((entry) => (
-          <Figure key={entry.label} {...entry} />
+        {entries.map(({ month, label, value }) => (
+          <Figure key={month} label={label} value={value} />
         ))}
       </Sheet>
     </Card>

@@ -7,6 +7,7 @@ import { Input } from '@/shared/components/ui/input';
 import { Text } from '@/shared/components/ui/text';
 import { formatDate } from '@/shared/format/dates';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
 
 import { formatQuantity, formatUnit } from '../lib/meter-labels';
 import { openQuestion } from '../lib/navigation';
@@ -33,6 +34,9 @@ export function ValueSection({
   isImplausible,
 }: ValueSectionProps): ReactNode {
   const { t, language } = useLocale();
+  const { isLargeText } = useTheme();
+  const label = t('meters.form.value');
+  const unit = formatUnit(meter.type, language);
   const { value, problem } = form.parsed;
   const previous = meter.lastAcceptedReading;
   const format = (quantity: string): string => formatQuantity(quantity, meter.type, language);
@@ -54,11 +58,11 @@ export function ValueSection({
       <View className="gap-1.5">
         <View aria-hidden className="px-1">
           <Text variant="label" color="mutedText">
-            {t('meters.form.value')}
+            {isLargeText ? `${label}, ${unit}` : label}
           </Text>
         </View>
         <Input
-          label={t('meters.form.value')}
+          label={label}
           value={form.text}
           error={form.fieldError}
           variant={form.text.length > MAX_LARGE_TYPE_LENGTH ? 'title' : 'amount'}
@@ -69,7 +73,7 @@ export function ValueSection({
           readOnly={form.isSubmitting}
           // Holds the height of the larger type.
           leading={<View className="-mr-2.5 h-20" />}
-          trailing={<Text color="mutedText">{formatUnit(meter.type, language)}</Text>}
+          trailing={!isLargeText && <Text color="mutedText">{unit}</Text>}
           onChangeText={form.changeText}
         />
       </View>

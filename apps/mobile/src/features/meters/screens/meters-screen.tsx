@@ -46,7 +46,9 @@ function MeterList({ plots, meters }: { plots: Plot[]; meters: Meter[] }): React
   const { t } = useLocale();
   if (plots.length === 0) return <NoPlots />;
   if (meters.length === 0) return <NoMeters plots={plots} />;
-  return plots.map((plot) => {
+  const hasMeters = (plot: Plot): boolean => meters.some(({ plotId }) => plotId === plot.id);
+  const sortedPlots = [...plots].sort((a, b) => Number(hasMeters(b)) - Number(hasMeters(a)));
+  return sortedPlots.map((plot) => {
     const plotMeters = selectPlotMeters(meters, plot.id);
     return (
       <Section key={plot.id} title={t('common.plot', { number: plot.number })}>
@@ -63,7 +65,7 @@ function MeterEntry({ meter, isLast }: { meter: Meter; isLast: boolean }): React
   const { isLargeText } = useTheme();
   return (
     <View>
-      <MeterRow meter={meter} hasChevron isLast />
+      <MeterRow meter={meter} hasChevron={!isLargeText} isLast />
       <View className="flex-row gap-3.5">
         {!isLargeText && <View className="w-tile" />}
         <View className={`flex-1 gap-2 ${isLast ? '' : 'border-b border-border pb-4'}`}>
