@@ -50,6 +50,18 @@ test('check 8: a question with a PDF gets a live reply, and the PDF opens', asyn
   expect(decodeURIComponent(response.headers.get('Content-Disposition')!)).toContain(FILE_NAME);
 });
 
+test('a photo is sent without text and shown as a thumbnail', async ({ page }) => {
+  await sendQuestion(page);
+  await pressButton(page, 'Attach a photo or PDF');
+  await chooseFile(page, 'Gallery', 'lamp.png', await page.screenshot());
+  await expect(findText(page, /^Photo · /)).toBeVisible();
+
+  await pressButton(page, 'Send');
+
+  const thumbnail = page.getByRole('button', { name: /^Open photo-/ }).locator('img');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 780);
+});
+
 test('a reply counts as unread until its thread is opened', async ({ page, board }) => {
   await sendQuestion(page);
   await pressButton(page, 'Back');

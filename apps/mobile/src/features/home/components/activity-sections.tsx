@@ -31,7 +31,9 @@ export function ActivitySections({ queries }: ActivitySectionsProps): ReactNode 
       <View>
         <OpenVoteRows isLast={unreadCount === 0} />
         <UnreadMessagesRow />
-        <LatestNewsSection />
+        <View className="pt-2">
+          <LatestNewsSection />
+        </View>
       </View>
       {/* Offline, the banner above has already named the cause. */}
       {missingQueries.length > 0 && isOnline && (

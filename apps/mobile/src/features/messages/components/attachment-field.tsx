@@ -1,29 +1,18 @@
-import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
-import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LocalThumbnail, PickerHint, UploadProgress } from '@/features/files';
-import { Button, IconButton } from '@/shared/components/ui/button';
+import { IconButton } from '@/shared/components/ui/button';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import type { Attachment } from '../lib/use-attachment';
 import { FileSummary } from './file-summary';
-
-const sources = [
-  { source: 'camera', labelKey: 'files.camera', icon: Camera },
-  { source: 'gallery', labelKey: 'files.gallery', icon: Images },
-  { source: 'pdf', labelKey: 'messages.attachment.pdf', icon: FileText },
-] as const;
+import { SourceButtons } from './source-buttons';
 
 type AttachmentFieldProps = { attachment: Attachment; isSending: boolean };
 
-/**
- * The chosen file, or else the places to take one from. They are not in a sheet, because iOS cannot
- * present a picker while a modal is closing.
- */
+/** The chosen file, or else the sources to take one from. */
 export function AttachmentField({ attachment, isSending }: AttachmentFieldProps): ReactNode {
   const { t } = useLocale();
   const { file, picker } = attachment;
@@ -44,21 +33,11 @@ export function AttachmentField({ attachment, isSending }: AttachmentFieldProps)
           }
         />
       ) : (
-        <View className="flex-row flex-wrap gap-1.5">
-          {sources.map(({ source, labelKey, icon }) => (
-            <View key={source} className="grow">
-              <Button
-                label={t(labelKey)}
-                icon={icon}
-                variant="secondary"
-                size="compact"
-                isLoading={picker.activeSource === source}
-                isDisabled={isSending}
-                onPress={() => void attachment.pickFile(source)}
-              />
-            </View>
-          ))}
-        </View>
+        <SourceButtons
+          activeSource={picker.activeSource}
+          isDisabled={isSending}
+          onSelect={(source) => void attachment.pickFile(source)}
+        />
       )}
       <PickerHint problem={picker.problem} />
       <UploadProgress progress={attachment.uploadProgress} />

@@ -79,7 +79,7 @@ export function Composer({ threadId, onSent }: ComposerProps): ReactNode {
           icon={ArrowUp}
           label={t('messages.send')}
           variant={hasContent ? 'primary' : 'secondary'}
-          isLoading={isSubmitting}
+          isLoading={isSubmitting || attachment.picker.activeSource !== undefined}
           onPress={hasContent ? submit : () => form.setFocus('text')}
         />
       </View>

@@ -28,6 +28,7 @@ export const ThreadRow = memo(function ThreadRow({
     <Row
       leading={<IconTile icon={MessageCircle} tone={hasUnread ? 'primary' : 'neutral'} />}
       title={subject}
+      titleLines={3}
       subtitle={`${t(`messages.authors.${lastMessage.author}`)}: ${preview}`}
       subtitleColor={hasUnread ? 'text' : 'mutedText'}
       subtitleLines={2}

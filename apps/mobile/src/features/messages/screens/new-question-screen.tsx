@@ -27,7 +27,6 @@ export function NewQuestionScreen(): ReactNode {
         control={form.control}
         name="subject"
         label={t('messages.subject')}
-        placeholder={t('messages.subjectPlaceholder')}
         readOnly={isSubmitting}
         returnKeyType="next"
         submitBehavior="submit"

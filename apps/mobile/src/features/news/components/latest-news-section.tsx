@@ -11,9 +11,10 @@ import { IconTile } from '@/shared/components/ui/icon';
 import { Row } from '@/shared/components/ui/row';
 import { Section } from '@/shared/components/ui/section';
 import { Text } from '@/shared/components/ui/text';
-import { formatDateTime, formatDay, formatPattern } from '@/shared/format/dates';
+import { formatDateTime, formatDay, formatPattern, formatTime } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
 
 import { openNewsItem } from '../lib/open-news-item';
 import { newsQuery } from '../lib/queries';
@@ -42,6 +43,8 @@ export function LatestNewsSection(): ReactNode {
 
 function NewsRow({ item, isLast }: { item: NewsItem; isLast: boolean }): ReactNode {
   const { t, language } = useLocale();
+  // Large text hides the tile, so the subtitle then carries the event's date.
+  const formatEventTime = useTheme().isLargeText ? formatDateTime : formatTime;
   const isAbout = item.type === 'about';
   return (
     <Row
@@ -53,9 +56,10 @@ function NewsRow({ item, isLast }: { item: NewsItem; isLast: boolean }): ReactNo
         )
       }
       title={item.title}
+      titleLines={3}
       subtitle={
         item.eventAt
-          ? joinDetails(formatDateTime(item.eventAt, language), item.place)
+          ? joinDetails(formatEventTime(item.eventAt, language), item.place)
           : joinDetails(
               t(`news.types.${item.type}`),
               !isAbout && formatDay(item.publishedAt, language),
@@ -68,14 +72,10 @@ function NewsRow({ item, isLast }: { item: NewsItem; isLast: boolean }): ReactNo
   );
 }
 
-/** Decorative: large text hides a row's tile, so the subtitle carries the date too. */
 function DateTile({ date }: { date: string }): ReactNode {
   const { language } = useLocale();
   return (
-    <View
-      aria-hidden
-      className="min-h-tile w-tile items-center justify-center rounded-tile bg-info-soft"
-    >
+    <View className="min-h-tile w-tile items-center justify-center rounded-tile bg-info-soft">
       <Text variant="bodyStrong" color="info">
         {formatPattern(date, 'd', language)}
       </Text>

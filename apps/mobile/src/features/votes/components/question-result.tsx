@@ -7,6 +7,7 @@ import { formatDecimal } from '@/shared/format/numbers';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { useTheme } from '@/shared/theme/theme';
 
+import { formatQuestion } from '../lib/format-question';
 import { CHOICES } from '../lib/vote-rules';
 
 const fillClassNames: Record<Choice, string> = {
@@ -17,18 +18,18 @@ const fillClassNames: Record<Choice, string> = {
 
 type QuestionResultProps = {
   question: VoteQuestion;
-  number: number;
+  index: number;
   ownChoice: Choice | undefined;
 };
 
-export function QuestionResult({ question, number, ownChoice }: QuestionResultProps): ReactNode {
+export function QuestionResult({ question, index, ownChoice }: QuestionResultProps): ReactNode {
   const { t, language } = useLocale();
   const { isLargeText } = useTheme();
   const counts = CHOICES.map((choice) => ({ choice, count: question[`${choice}Count`] ?? 0 }));
   const segments = counts.filter(({ count }) => count > 0);
   return (
     <View className="gap-2.5 border-b border-border pb-4 pt-1">
-      <Text variant="bodyStrong">{`${number}. ${question.text}`}</Text>
+      <Text variant="bodyStrong">{formatQuestion(question, index)}</Text>
       <View aria-hidden className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full bg-muted">
         {segments.map(({ choice, count }) => (
           <View

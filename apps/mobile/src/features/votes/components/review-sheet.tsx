@@ -8,6 +8,7 @@ import { Sheet } from '@/shared/components/ui/sheet';
 import { useLocale } from '@/shared/i18n/use-locale';
 import type { Tone } from '@/shared/theme/tones';
 
+import { formatQuestion } from '../lib/format-question';
 import type { BallotForm } from '../lib/use-ballot-form';
 
 const choiceTones: Record<Choice, Tone> = { for: 'primary', against: 'danger', abstain: 'neutral' };
@@ -42,7 +43,8 @@ export function ReviewSheet({ vote, form, canSubmit, error }: ReviewSheetProps):
           return (
             <Row
               key={question.id}
-              title={`${index + 1}. ${question.text}`}
+              title={formatQuestion(question, index)}
+              titleLines={4}
               trailing={
                 choice && <Badge label={t(`votes.choices.${choice}`)} tone={choiceTones[choice]} />
               }

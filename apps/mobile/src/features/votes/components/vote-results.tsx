@@ -1,4 +1,5 @@
 import type { Vote } from '@kalitka/api-types';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '@/features/account';
@@ -17,6 +18,10 @@ export function VoteResults({ vote }: { vote: Vote }): ReactNode {
   const ownChoices = getBallotChoices(vote.ownBallot);
   // The server withholds the member's ballot from an unconfirmed account.
   const hasNotVoted = !vote.ownBallot && account?.emailConfirmed && account.canVote;
+  const minutesRequest = {
+    subject: t('votes.results.requestSubject'),
+    text: t('votes.results.requestText', { title: vote.title }),
+  };
   return (
     <>
       <VoteHeading
@@ -29,11 +34,17 @@ export function VoteResults({ vote }: { vote: Vote }): ReactNode {
         <QuestionResult
           key={question.id}
           question={question}
-          number={index + 1}
+          index={index}
           ownChoice={ownChoices[question.id]}
         />
       ))}
-      <Notice text={t('votes.results.note')} />
+      <Notice
+        text={t('votes.results.note')}
+        action={{
+          label: t('votes.results.requestMinutes'),
+          onPress: () => router.navigate({ pathname: '/new-question', params: minutesRequest }),
+        }}
+      />
     </>
   );
 }

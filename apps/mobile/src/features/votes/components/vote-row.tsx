@@ -54,6 +54,7 @@ export const VoteRow = memo(function VoteRow({
         )
       }
       title={vote.title}
+      titleLines={3}
       subtitle={
         isSummary
           ? joinDetails(t(isVoted ? 'votes.voted' : 'votes.voteTitle'), period)

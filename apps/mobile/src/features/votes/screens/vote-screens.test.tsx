@@ -82,7 +82,7 @@ describe('ballot', () => {
 
     await selectOption('Approve the budget', 'For');
 
-    expect(screen.getByText('Questions left to answer: 2')).toBeOnTheScreen();
+    expect(screen.getByText('Not answered yet: No. 2')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Submit ballot' })).toBeDisabled();
   });
 
@@ -190,7 +190,15 @@ describe('results', () => {
     expect(screen.getByText(/minutes of the meeting are the official result/)).toBeOnTheScreen();
   });
 
-  it('replace the ballot when the vote closes live', async () => {
+  it('offers to ask for the minutes', async () => {
+    await openVote(closedVote);
+
+    await pressButton('Ask the board for the minutes');
+
+    expect(await screen.findByLabelText('Your question')).toHaveDisplayValue(/“Budget”/);
+  });
+
+  it('replaces the ballot when the vote closes live', async () => {
     await openVote();
     mockJson('get', '/votes/vote-1', closedVote);
 

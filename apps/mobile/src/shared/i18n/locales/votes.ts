@@ -25,7 +25,7 @@ export const en = {
   ballot: {
     progress_one: '{{answered}} of {{count}} question answered',
     progress_other: '{{answered}} of {{count}} questions answered',
-    unanswered: 'Questions left to answer: {{numbers}}',
+    unanswered: 'Not answered yet: No. {{numbers}}',
     submit: 'Submit ballot',
     submitted: 'Ballot submitted',
     accepted: 'Your ballot was accepted on {{date}}. Results appear once the vote closes.',
@@ -50,6 +50,9 @@ export const en = {
     counts: { for: 'For', against: 'Against', abstain: 'Abstain' },
     ownChoice: 'You voted: {{choice}}',
     noOwnBallot: 'You cast no ballot in the app.',
+    requestMinutes: 'Ask the board for the minutes',
+    requestSubject: 'Minutes of the vote',
+    requestText: 'Please send me the minutes of the vote “{{title}}”.',
     note: 'The counts include paper ballots. The minutes of the meeting are the official result.',
   },
 };
@@ -84,7 +87,7 @@ export const ru = {
     progress_one: 'Вы ответили на {{answered}} из {{count}} вопроса',
     progress_few: 'Вы ответили на {{answered}} из {{count}} вопросов',
     progress_many: 'Вы ответили на {{answered}} из {{count}} вопросов',
-    unanswered: 'Вопросы без ответа: {{numbers}}',
+    unanswered: 'Ещё без ответа: № {{numbers}}',
     submit: 'Отправить бюллетень',
     submitted: 'Бюллетень отправлен',
     accepted: 'Ваш бюллетень принят {{date}}. Итоги появятся после завершения голосования.',
@@ -110,6 +113,9 @@ export const ru = {
     counts: { for: 'За', against: 'Против', abstain: 'Воздержались' },
     ownChoice: 'Ваш голос: {{choice}}',
     noOwnBallot: 'Через приложение вы не голосовали.',
+    requestMinutes: 'Запросить протокол',
+    requestSubject: 'Протокол голосования',
+    requestText: 'Прошу прислать протокол голосования «{{title}}».',
     note: 'Бумажные бюллетени учтены. Официальный результат — протокол собрания.',
   },
 };
