@@ -14,7 +14,7 @@ test('a published event reaches Home and opens with its link', async ({ page, bo
     place: 'Board house',
     publishedAt: '2025-05-01T09:00:00Z',
   });
-  await pressButton(page, /^General meeting/);
+  await pressButton(page, /General meeting/);
 
   await expect(findText(page, '23 May 2025, 12:00')).toBeVisible();
   await expect(findText(page, 'Board house')).toBeVisible();

@@ -18,7 +18,8 @@ export function cacheNewThread(thread: Thread): void {
     pages: [{ items: [thread.lastMessage] }],
     pageParams: [undefined],
   });
-  void refreshThreadList();
+  // The answer to a late retry can be a thread that already has more messages.
+  void queryClient.invalidateQueries({ queryKey: ['threads'] });
 }
 
 /** Clears the thread's count at once; the refresh restores any message that arrived meanwhile. */

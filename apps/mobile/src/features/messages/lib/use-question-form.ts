@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
@@ -13,12 +14,13 @@ import { type Attachment, useAttachment } from './use-attachment';
 
 export type Question = { subject: string; text: string };
 
-type QuestionForm = FormSubmit & { form: UseFormReturn<Question>; attachment: Attachment };
+type QuestionForm = FormSubmit & {
+  form: UseFormReturn<Question>;
+  attachment: Attachment;
+  createdThreadId: string | undefined;
+};
 
-export function useQuestionForm(
-  defaultValues: Question,
-  onSent: (threadId: string) => void,
-): QuestionForm {
+export function useQuestionForm(defaultValues: Question): QuestionForm {
   const { t } = useLocale();
   const schema = z.object({
     subject: createRequiredTextSchema(t, MAX_NAME_LENGTH),
@@ -26,13 +28,14 @@ export function useQuestionForm(
   });
   const form = useForm<Question>({ resolver: zodResolver(schema), defaultValues });
   const attachment = useAttachment();
+  const [createdThreadId, setCreatedThreadId] = useState<string>();
   const sendWithId = useClientId();
   const formSubmit = useFormSubmit(form, async (question) => {
     const thread = await attachment.sendWithFile((attachmentId) =>
       sendWithId((id) => createThread({ id, ...question, attachmentId })),
     );
     cacheNewThread(thread);
-    onSent(thread.id);
+    setCreatedThreadId(thread.id);
   });
-  return { form, attachment, ...formSubmit };
+  return { form, attachment, createdThreadId, ...formSubmit };
 }

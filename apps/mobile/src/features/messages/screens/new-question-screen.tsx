@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { DiscardGuard } from '@/shared/components/screen/discard-guard';
@@ -17,10 +17,18 @@ import { type Question, useQuestionForm } from '../lib/use-question-form';
 export function NewQuestionScreen(): ReactNode {
   const { t } = useLocale();
   const { subject = '', text = '' } = useLocalSearchParams<Partial<Question>>();
-  const { form, attachment, submit, isSubmitting, formError } = useQuestionForm(
-    { subject, text },
-    (id) => router.replace({ pathname: '/threads/[id]', params: { id } }),
-  );
+  const { form, attachment, createdThreadId, submit, isSubmitting, formError } = useQuestionForm({
+    subject,
+    text,
+  });
+
+  // An effect does not run if the member has left during the request, so no other screen is replaced.
+  useEffect(() => {
+    if (createdThreadId) {
+      router.replace({ pathname: '/threads/[id]', params: { id: createdThreadId } });
+    }
+  }, [createdThreadId]);
+
   return (
     <ScrollScreen header={<StackHeader title={t('messages.newQuestion')} />}>
       <TextField

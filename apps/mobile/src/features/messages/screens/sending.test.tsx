@@ -15,6 +15,14 @@ beforeEach(() => {
   mockJson('post', '/threads/thread-1/read', {});
 });
 
+/** Holds back the answer to a POST until the returned function is called. */
+function mockDelayedPost(path: string, body: object) {
+  let releaseResponse!: () => void;
+  const release = new Promise<void>((resolve) => (releaseResponse = resolve));
+  mockRoute('post', path, () => release.then(() => HttpResponse.json(body)));
+  return releaseResponse;
+}
+
 async function openThread() {
   mockJson('get', '/messages', { items: [buildMessage()] });
   await renderSignedInApp('/threads/thread-1');
@@ -54,6 +62,23 @@ describe('new question', () => {
     expect(await screen.findByText('Thank you')).toBeOnTheScreen();
   });
 
+  it('stays on the current screen if the member left during the request', async () => {
+    const releaseResponse = mockDelayedPost('/threads', buildThread());
+    await renderSignedInApp('/messages');
+    await screen.findByText('No messages yet');
+    await pressButton('New question');
+    await fillField('Subject', 'Street light');
+    await fillField('Your question', 'Out');
+    await pressButton('Send');
+    await pressButton('Back');
+    await pressButton('Leave');
+    mockJson('get', '/threads', { items: [buildThread()], unreadCount: 0 });
+
+    releaseResponse();
+
+    expect(await screen.findByRole('button', { name: /^Street light/ })).toBeOnTheScreen();
+  });
+
   it('retries with the same id', async () => {
     const requests = mockNetworkError('post', '/threads');
     await renderSignedInApp('/new-question?subject=Light&text=Out');
@@ -80,9 +105,7 @@ describe('composer', () => {
   });
 
   it('keeps what was typed during the request', async () => {
-    let releaseResponse!: () => void;
-    const release = new Promise<void>((resolve) => (releaseResponse = resolve));
-    mockRoute('post', '/messages', () => release.then(() => HttpResponse.json(ownMessage)));
+    const releaseResponse = mockDelayedPost('/messages', ownMessage);
     await openThread();
     await fillField('Message', 'Thank you');
     await pressButton('Send');
