@@ -35,3 +35,10 @@ defineScene('not found', async ({ page, open, capture }) => {
   await waitUntilLoaded(page);
   await capture('not-found');
 });
+
+defineScene('crash', async ({ page, text, open, capture }) => {
+  await interceptApi(page, /^\/plots/, { json: { items: [null] } });
+  await open('/');
+  await expect(page.getByRole('heading', { name: text.common.crash.title })).toBeVisible();
+  await capture('crash');
+});

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
+import { chooseFile } from './attachments';
 import type { Board } from './board';
-import { pressButton } from './test';
 
 /** Adds a day register to plot 12. Its reading is dated in the past, since one dated today closes the day. */
 export async function putMeter(board: Board, lastValue: string, serial = '04418273') {
@@ -29,7 +29,5 @@ export async function pickPhoto(page: Page, buttonName = 'Gallery') {
     image.data[index] = index % 4 === 3 ? 255 : state % 256;
   });
   const buffer = PNG.sync.write(image, { deflateLevel: 0, filterType: 0 });
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await chooser).setFiles({ name: 'meter.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, buttonName, 'meter.png', buffer);
 }

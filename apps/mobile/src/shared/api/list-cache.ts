@@ -57,11 +57,20 @@ export function updateListItem<Item extends Identified>(
  * index, so one new item would give every other item a new identity and re-render its row.
  */
 export function shareItemsById(oldData: unknown, newData: unknown): unknown {
-  const oldItems = flattenPages(oldData as Pages<Identified> | undefined);
-  const oldItemsById = new Map(oldItems.map((item) => [item.id, item]));
-  return mapItems(newData as Pages<Identified>, (item) =>
-    replaceEqualDeep(oldItemsById.get(item.id), item),
+  const shareItem = createItemSharer(flattenPages(oldData as Pages<Identified> | undefined));
+  return mapItems(newData as Pages<Identified>, shareItem);
+}
+
+/** The same for a list without pages. */
+export function shareArrayById(oldData: unknown, newData: unknown): unknown {
+  return (newData as Identified[]).map(
+    createItemSharer((oldData as Identified[] | undefined) ?? []),
   );
+}
+
+function createItemSharer(oldItems: Identified[]): (item: Identified) => Identified {
+  const oldItemsById = new Map(oldItems.map((item) => [item.id, item]));
+  return (item) => replaceEqualDeep(oldItemsById.get(item.id), item);
 }
 
 function mapItems<Item>(data: Pages<Item>, convert: (item: Item) => Item): Pages<Item> {

@@ -17,6 +17,6 @@ export function useLinkOpener(): LinkOpener {
       setHasFailed(false);
       Linking.openURL(url).catch(() => setHasFailed(true));
     },
-    error: hasFailed ? t('news.linkFailure') : undefined,
+    error: hasFailed ? t('common.errors.link') : undefined,
   };
 }

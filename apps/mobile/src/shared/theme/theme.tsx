@@ -7,7 +7,7 @@ import { usePreferences } from '@/shared/lib/preferences';
 import tokens from './tokens.json';
 import { useFontScale } from './use-font-scale';
 
-export const { fixedColors, radii, sizes, typography } = tokens;
+export const { fixedColors, sizes, typography } = tokens;
 
 export const floatingShadow = { boxShadow: `0 6px 20px ${fixedColors.shadow}` };
 

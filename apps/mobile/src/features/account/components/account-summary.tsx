@@ -1,5 +1,4 @@
 import type { Account, Association } from '@kalitka/api-types';
-import Phone from 'lucide-react-native/icons/phone';
 import Trees from 'lucide-react-native/icons/trees';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,8 +9,8 @@ import { Text } from '@/shared/components/ui/text';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { useTheme } from '@/shared/theme/theme';
 
-import { startPhoneCall } from '../lib/phone-call';
 import { Avatar } from './avatar';
+import { BoardPhoneRow } from './board-phone-row';
 
 export function AccountSummary({
   account: { fullName, email, status },
@@ -36,23 +35,14 @@ export function AccountSummary({
 }
 
 export function AssociationRows({
-  association: { name, region, phone },
+  association: { name, region },
 }: {
   association: Association;
 }): ReactNode {
-  const { t } = useLocale();
   return (
     <>
       <Row title={name} subtitle={region} leading={<IconTile icon={Trees} tone="primary" />} />
-      {!!phone && (
-        <Row
-          title={t('account.callBoard')}
-          subtitle={phone}
-          leading={<IconTile icon={Phone} tone="primary" />}
-          hasChevron
-          onPress={() => startPhoneCall(phone)}
-        />
-      )}
+      <BoardPhoneRow />
     </>
   );
 }

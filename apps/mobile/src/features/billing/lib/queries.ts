@@ -1,5 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
+import { shareArrayById, shareItemsById } from '@/shared/api/list-cache';
 import { cursorPaging } from '@/shared/api/paging';
 
 import {
@@ -13,12 +14,17 @@ import {
 export const plotsQuery = queryOptions({ queryKey: ['plots'], queryFn: fetchPlots });
 
 export const createOutstandingAccrualsQuery = (plotId: string) =>
-  queryOptions({ queryKey: ['accruals', plotId], queryFn: () => fetchOutstandingAccruals(plotId) });
+  queryOptions({
+    queryKey: ['accruals', plotId],
+    queryFn: () => fetchOutstandingAccruals(plotId),
+    structuralSharing: shareArrayById,
+  });
 
 export const createAccrualHistoryQuery = (plotId: string) =>
   infiniteQueryOptions({
     queryKey: ['accruals', 'history', plotId],
     queryFn: ({ pageParam }) => fetchAccruals(plotId, pageParam),
+    structuralSharing: shareItemsById,
     ...cursorPaging,
   });
 
@@ -33,5 +39,6 @@ export const createPaymentsQuery = (plotId?: string) =>
   infiniteQueryOptions({
     queryKey: plotId ? ['payments', plotId] : ['payments'],
     queryFn: ({ pageParam }) => fetchPayments(plotId, pageParam),
+    structuralSharing: shareItemsById,
     ...cursorPaging,
   });

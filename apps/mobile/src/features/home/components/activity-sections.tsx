@@ -39,7 +39,7 @@ export function ActivitySections({ queries }: ActivitySectionsProps): ReactNode 
       {missingQueries.length > 0 && isOnline && (
         <Notice
           icon={CloudAlert}
-          text={t('news.homeFailure')}
+          text={t('common.errors.activity')}
           action={{
             label: t('common.retry'),
             isLoading: missingQueries.some((query) => query.isFetching),

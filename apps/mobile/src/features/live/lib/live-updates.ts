@@ -1,6 +1,7 @@
-import type { ServerEvent } from '@kalitka/api-types';
+import type { Message, ServerEvent } from '@kalitka/api-types';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { applyMessageEvent } from '@/features/messages';
 import { expireSession } from '@/shared/session/session';
 
 import { LiveConnection } from './live-connection';
@@ -64,7 +65,7 @@ function applyEvent(event: ServerEvent, refreshQueue: RefreshQueue): void {
     case 'vote.changed':
       return refreshQueue.add('votes');
     case 'message.created':
-      return refreshQueue.add('threads');
+      return applyMessageEvent(event.record as Message);
     case 'resource.changed':
       return event.resource && refreshQueue.add(event.resource);
   }

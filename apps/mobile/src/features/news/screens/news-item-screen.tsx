@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BoardPhoneRow } from '@/features/account';
 import { StackHeader } from '@/shared/components/screen/header';
 import { QueryContent } from '@/shared/components/screen/query-content';
 import { ScreenActions, ScrollScreen } from '@/shared/components/screen/scroll-screen';
@@ -16,7 +17,6 @@ import { Text } from '@/shared/components/ui/text';
 import { formatDateTime, formatPattern } from '@/shared/format/dates';
 import { useLocale } from '@/shared/i18n/use-locale';
 
-import { BoardPhoneRow } from '../components/board-phone-row';
 import { NewsByline } from '../components/news-byline';
 import { NewsSkeleton } from '../components/news-skeleton';
 import { createNewsItemQuery } from '../lib/queries';

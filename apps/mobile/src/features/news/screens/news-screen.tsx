@@ -2,13 +2,13 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
 
+import { BoardPhoneRow } from '@/features/account';
 import { flattenPages } from '@/shared/api/paging';
 import { RootHeader } from '@/shared/components/screen/header';
 import { ListScreen } from '@/shared/components/screen/list-screen';
 import { EmptyState } from '@/shared/components/ui/empty-state';
 import { useLocale } from '@/shared/i18n/use-locale';
 
-import { BoardPhoneRow } from '../components/board-phone-row';
 import { FeedItem } from '../components/feed-item';
 import { NewsSkeleton } from '../components/news-skeleton';
 import { newsQuery } from '../lib/queries';

@@ -29,6 +29,8 @@ export const en = {
     unexpected: 'Something went wrong. Try again',
     idReused:
       'Your first attempt has already arrived. Send again only if you want to add this version too.',
+    link: 'No app on this device can open this.',
+    activity: 'Some votes, messages or news could not be loaded.',
     required: 'Fill in this field',
     tooLong: 'Too long: the limit is {{limit}} characters',
   },
@@ -86,6 +88,8 @@ export const ru = {
     unexpected: 'Что-то пошло не так. Попробуйте ещё раз',
     idReused:
       'Первая попытка уже дошла. Отправьте ещё раз, только если хотите добавить и этот вариант.',
+    link: 'На устройстве нет приложения, которое может это открыть.',
+    activity: 'Часть голосований, сообщений или новостей не загрузилась.',
     required: 'Заполните это поле',
     tooLong: 'Слишком длинный текст, предел символов: {{limit}}',
   },
