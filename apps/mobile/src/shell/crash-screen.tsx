@@ -10,7 +10,7 @@ import { dropCache } from '@/shared/session/session';
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useLocale();
   // If cached data caused the crash, it would cause it again on every start.
-  const restart = (): void => void dropCache().then(retry);
+  const restartApp = (): void => void dropCache().then(retry);
   return (
     <ScrollScreen>
       <EmptyState
@@ -18,7 +18,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         tone="warning"
         title={t('common.crash.title')}
         text={t('common.crash.text')}
-        action={{ label: t('common.retry'), onPress: restart }}
+        action={{ label: t('common.retry'), onPress: restartApp }}
       />
     </ScrollScreen>
   );

@@ -47,6 +47,14 @@ it('leads from an unknown link to Home', async () => {
   expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
 });
 
+it('leads a guest from an unknown link to Sign in', async () => {
+  await renderApp('/no-such-screen');
+
+  await pressButton('Go to the start');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 it('recovers from a crash that saved data causes', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   mockJson('get', '/plots', { items: [buildPlot({ documents: null })] });

@@ -4,6 +4,7 @@ import * as SystemUI from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 
 import { useAccount } from '@/features/account';
+import { getRole } from '@/shared/lib/navigation';
 import { useSession } from '@/shared/session/session';
 import { useTheme } from '@/shared/theme/theme';
 
@@ -30,26 +31,24 @@ export function RootLayout(): ReactNode {
 /** The only access check in the app. When a guard closes, the first open group takes over. */
 function GuardedStack(): ReactNode {
   const session = useSession();
-  const account = useAccount().data;
-  const isSignedIn = session !== null;
-  const isMember = isSignedIn && (account ? account.status === 'member' : session.registerMatch);
+  const role = getRole(session, useAccount().data);
   return (
     <>
       <StackLayout>
-        <Stack.Protected guard={isMember}>
+        <Stack.Protected guard={role === 'member'}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>
-        <Stack.Protected guard={isSignedIn && !isMember}>
+        <Stack.Protected guard={role === 'applicant'}>
           <Stack.Screen name="(applicant)" />
         </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
+        <Stack.Protected guard={role === 'guest'}>
           <Stack.Screen name="(guest)" />
         </Stack.Protected>
-        <Stack.Protected guard={isSignedIn}>
+        <Stack.Protected guard={role !== 'guest'}>
           <Stack.Screen name="(account)" />
         </Stack.Protected>
       </StackLayout>
-      {session && <SessionServices token={session.token} isMember={isMember} />}
+      {session && <SessionServices token={session.token} isMember={role === 'member'} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { AccountLocaleSync, useAccount } from '@/features/account';
 import { PushBanner, startLiveUpdates } from '@/features/live';
+import { MessageRecovery } from '@/features/messages';
 import { OfflinePrefetch } from '@/features/offline';
 import { useServices } from '@/shared/lib/services';
 
@@ -22,6 +23,7 @@ export function SessionServices({
     <>
       <AccountLocaleSync />
       {isMember && <OfflinePrefetch />}
+      {isMember && <MessageRecovery />}
       {isMember && areNotificationsEnabled && <PushBanner token={token} />}
     </>
   );

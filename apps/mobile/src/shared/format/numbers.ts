@@ -22,6 +22,11 @@ export function convertToRoubles(amountKop: number): string {
   return `${amountKop < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
+/** Without grouping: deleting digits from "2,450.00" would leave "2,45", which is another sum. */
+export function formatEditableAmount(amountKop: number, language: Language): string {
+  return convertToRoubles(amountKop).replace('.', separators[language].decimal);
+}
+
 export function formatMoney(amountKop: number, language: Language): string {
   return `${formatDecimal(convertToRoubles(amountKop), language)}${NO_BREAK_SPACE}₽`;
 }

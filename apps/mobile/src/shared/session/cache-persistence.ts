@@ -40,8 +40,12 @@ export async function persistCache(key: string): Promise<() => void> {
     ...options,
     dehydrateOptions: {
       // The default keeps only successful queries, and would lose the data after one failed refresh.
-      shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && !isRecordGone(state.error) && meta?.isTransient !== true,
+      shouldDehydrateQuery: ({ state, meta, gcTime }) =>
+        state.data !== undefined &&
+        !isRecordGone(state.error) &&
+        meta?.isTransient !== true &&
+        // A query that ends with its screen would be restored without that limit.
+        gcTime !== 0,
       shouldDehydrateMutation: () => false,
     },
   });

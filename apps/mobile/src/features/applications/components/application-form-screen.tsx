@@ -44,7 +44,7 @@ export function ApplicationFormScreen<Values extends { comment: string }>({
         <ErrorNotice message={formError} />
         <Button label={t('applications.form.submit')} isLoading={isSubmitting} onPress={submit} />
       </ScreenActions>
-      <DiscardGuard isActive={form.formState.isDirty} />
+      <DiscardGuard isActive={form.formState.isDirty} isSending={isSubmitting} />
     </ScrollScreen>
   );
 }

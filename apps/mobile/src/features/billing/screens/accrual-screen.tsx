@@ -19,6 +19,7 @@ import { formatDate, formatPeriod } from '@/shared/format/dates';
 import { formatMoney } from '@/shared/format/numbers';
 import { joinDetails, truncateText } from '@/shared/format/text';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { openQuestion } from '@/shared/lib/navigation';
 
 import { statusTones } from '../components/accrual-row';
 import { BreakdownCard } from '../components/breakdown-card';
@@ -146,7 +147,7 @@ function AccrualActions({
         <Button
           label={t('billing.breakdown.ask')}
           variant="plain"
-          onPress={() => router.navigate({ pathname: '/new-question', params: question })}
+          onPress={() => openQuestion(question.subject, question.text)}
         />
       </ScreenActions>
     </>

@@ -65,7 +65,7 @@ jest.mock('axios', () => {
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function renderUpload() {
-  const { result } = renderHook(useUpload);
+  const { result, unmount } = renderHook(useUpload);
   /** `outcome` resolves to the result or to the error. */
   async function startSending(send: (uploadId?: string) => Promise<unknown>, sentFile = file) {
     let outcome: Promise<unknown> | undefined;
@@ -74,7 +74,7 @@ function renderUpload() {
     });
     return { outcome, request: RecordingRequest.instances.at(-1)! };
   }
-  return { result, startSending };
+  return { result, unmount, startSending };
 }
 
 const returnUploadId = async (uploadId?: string) => uploadId;
@@ -154,4 +154,15 @@ it.each(['upload_not_found', 'upload_already_attached'])('uploads again after %s
   await request.respond('upload-2');
 
   expect(send.mock.calls).toEqual([['expired'], ['upload-2']]);
+});
+
+it('sends nothing once its form has been closed', async () => {
+  const { startSending, unmount } = renderUpload();
+  const send = jest.fn();
+  const { outcome } = await startSending(send);
+
+  unmount();
+
+  expect(await outcome).toBeInstanceOf(Error);
+  expect(send).not.toHaveBeenCalled();
 });

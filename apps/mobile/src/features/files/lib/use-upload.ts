@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { hasErrorCode } from '@/shared/api/request-error';
+import { hasErrorCode, RequestError } from '@/shared/api/request-error';
 
 import { postUpload } from '../services/files-api';
 import { createUploadForm } from './file-content';
@@ -26,13 +26,20 @@ export function useUpload(): Uploader {
   const [progress, setProgress] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
   const uploadIdsByUriRef = useRef(new Map<string, string>());
+  const controllerRef = useRef<AbortController>(undefined);
+
+  // Once the member has left the form, a slow upload must not go on to send what it held.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function uploadFile(file: LocalFile): Promise<string> {
+    const controller = new AbortController();
+    controllerRef.current = controller;
     setProgress(0);
     try {
-      const { id } = await postUpload(await createUploadForm(file), setProgress);
+      const { id } = await postUpload(await createUploadForm(file), controller, setProgress);
       uploadIdsByUriRef.current.set(file.uri, id);
       if (file.contentType === 'image/jpeg') await cacheImage(id, file.uri);
+      if (controller.signal.aborted) throw new RequestError('timeout');
       return id;
     } catch (error) {
       setHasFailed(true);

@@ -6,12 +6,12 @@ import { RequestError } from '@/shared/api/request-error';
 /** Longer than a request's timeout: progress reaches 100% while the socket's buffer is still draining. */
 export const STALL_TIMEOUT_MS = 30_000;
 
-/** Has no total time limit, and rejects with a timeout when no byte moves for STALL_TIMEOUT_MS. */
+/** Has no total time limit. Rejects with a timeout when no byte moves for STALL_TIMEOUT_MS, or on abort. */
 export async function postUpload(
   form: FormData,
+  controller: AbortController,
   onProgress: (fraction: number) => void,
 ): Promise<Upload> {
-  const controller = new AbortController();
   const startStallTimer = (): ReturnType<typeof setTimeout> =>
     setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
   let stallTimer = startStallTimer();

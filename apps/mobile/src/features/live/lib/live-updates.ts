@@ -36,7 +36,7 @@ export function startLiveUpdates(apiUrl: string, token: string): () => void {
     connection.close();
   }
 
-  function followPhoneState(): void {
+  function updateConnection(): void {
     disconnect();
     if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
     connection.open();
@@ -44,10 +44,10 @@ export function startLiveUpdates(apiUrl: string, token: string): () => void {
   }
 
   const unsubscribers = [
-    onlineManager.subscribe(followPhoneState),
-    focusManager.subscribe(followPhoneState),
+    onlineManager.subscribe(updateConnection),
+    focusManager.subscribe(updateConnection),
   ];
-  followPhoneState();
+  updateConnection();
 
   return () => {
     unsubscribers.forEach((unsubscribe) => unsubscribe());

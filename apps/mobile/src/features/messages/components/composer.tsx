@@ -83,7 +83,7 @@ export function Composer({ threadId, onSent }: ComposerProps): ReactNode {
           onPress={hasContent ? submit : () => form.setFocus('text')}
         />
       </View>
-      <DiscardGuard isActive={hasContent} />
+      <DiscardGuard isActive={hasContent} isSending={isSubmitting} />
     </View>
   );
 }

@@ -8,6 +8,8 @@ import {
   useUpload,
 } from '@/features/files';
 
+import { keepMessageDuring, type TypedMessage } from './interrupted-message';
+
 export type Attachment = {
   file: LocalFile | undefined;
   picker: FilePicker;
@@ -19,8 +21,8 @@ export type Attachment = {
 };
 
 /** The one photo or PDF of a message that is being written. */
-export function useAttachment(): Attachment {
-  const [file, setFile] = useState<LocalFile>();
+export function useAttachment(getMessage: () => TypedMessage, initialFile?: LocalFile): Attachment {
+  const [file, setFile] = useState(initialFile);
   const picker = useFilePicker();
   const upload = useUpload();
   return {
@@ -28,7 +30,7 @@ export function useAttachment(): Attachment {
     picker,
     uploadProgress: upload.progress,
     pickFile: async (source) => {
-      const pickedFile = await picker.pickFile(source);
+      const pickedFile = await keepMessageDuring(getMessage(), () => picker.pickFile(source));
       if (pickedFile) setFile(pickedFile);
     },
     removeFile: () => setFile(undefined),

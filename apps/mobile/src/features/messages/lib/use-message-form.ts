@@ -8,6 +8,7 @@ import { type FormSubmit, useFormSubmit } from '@/shared/forms/use-form-submit';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import { createMessage } from '../services/messages-api';
+import { useRecoveredMessage } from './interrupted-message';
 import { applyMessageEvent } from './message-cache';
 import { type Attachment, useAttachment } from './use-attachment';
 
@@ -18,11 +19,12 @@ type MessageForm = FormSubmit & { form: UseFormReturn<MessageValues>; attachment
 export function useMessageForm(threadId: string, onSent: () => void): MessageForm {
   const { t } = useLocale();
   const schema = z.object({ text: createOptionalTextSchema(t, MAX_TEXT_LENGTH) });
+  const recovered = useRecoveredMessage(threadId);
   const form = useForm<MessageValues>({
     resolver: zodResolver(schema),
-    defaultValues: { text: '' },
+    defaultValues: { text: recovered?.text ?? '' },
   });
-  const attachment = useAttachment();
+  const attachment = useAttachment(() => ({ threadId, ...form.getValues() }), recovered?.file);
   const sendWithId = useClientId();
   const formSubmit = useFormSubmit(form, async ({ text }) => {
     const message = await attachment.sendWithFile((attachmentId) =>

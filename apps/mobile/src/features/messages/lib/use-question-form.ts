@@ -9,6 +9,7 @@ import { type FormSubmit, useFormSubmit } from '@/shared/forms/use-form-submit';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import { createThread } from '../services/messages-api';
+import { useRecoveredMessage } from './interrupted-message';
 import { cacheNewThread } from './message-cache';
 import { type Attachment, useAttachment } from './use-attachment';
 
@@ -26,8 +27,13 @@ export function useQuestionForm(defaultValues: Question): QuestionForm {
     subject: createRequiredTextSchema(t, MAX_NAME_LENGTH),
     text: createRequiredTextSchema(t, MAX_TEXT_LENGTH),
   });
-  const form = useForm<Question>({ resolver: zodResolver(schema), defaultValues });
-  const attachment = useAttachment();
+  const recovered = useRecoveredMessage(undefined);
+  const values = recovered && { subject: recovered.subject ?? '', text: recovered.text };
+  const form = useForm<Question>({
+    resolver: zodResolver(schema),
+    defaultValues: values ?? defaultValues,
+  });
+  const attachment = useAttachment(() => form.getValues(), recovered?.file);
   const [createdThreadId, setCreatedThreadId] = useState<string>();
   const sendWithId = useClientId();
   const formSubmit = useFormSubmit(form, async (question) => {

@@ -65,7 +65,10 @@ export function NewQuestionScreen(): ReactNode {
           onPress={submit}
         />
       </ScreenActions>
-      <DiscardGuard isActive={form.formState.isDirty || attachment.file !== undefined} />
+      <DiscardGuard
+        isActive={form.formState.isDirty || attachment.file !== undefined}
+        isSending={isSubmitting}
+      />
     </ScrollScreen>
   );
 }

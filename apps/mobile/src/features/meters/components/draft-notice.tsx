@@ -27,7 +27,7 @@ export function DraftNotice({ meter }: { meter: Meter }): ReactNode {
   const waitingText = t('meters.draft.waiting', { content: content.filter(Boolean).join(', ') });
   const takenText = t('meters.draft.taken', { time: formatDateTime(draft.takenAt, language) });
 
-  function discard(): void {
+  function confirmDiscard(): void {
     setIsConfirming(false);
     void discardDraft(meter.id);
   }
@@ -44,7 +44,11 @@ export function DraftNotice({ meter }: { meter: Meter }): ReactNode {
         isVisible={isConfirming}
         title={t('meters.draft.discardTitle')}
         text={t('meters.draft.discardText')}
-        action={{ label: t('meters.draft.discardConfirm'), variant: 'danger', onPress: discard }}
+        action={{
+          label: t('meters.draft.discardConfirm'),
+          variant: 'danger',
+          onPress: confirmDiscard,
+        }}
         closeLabel={t('meters.draft.keep')}
         onClose={() => setIsConfirming(false)}
       />

@@ -6,11 +6,8 @@ import { View } from 'react-native';
 import { Button } from '@/shared/components/ui/button';
 import { EmptyState } from '@/shared/components/ui/empty-state';
 import { Text } from '@/shared/components/ui/text';
-import { truncateText } from '@/shared/format/text';
-import { MAX_NAME_LENGTH } from '@/shared/forms/schemas';
 import { useLocale } from '@/shared/i18n/use-locale';
-
-import { openQuestion } from '../lib/navigation';
+import { openQuestion } from '@/shared/lib/navigation';
 
 /** Leads to a prefilled question about `plots`. It fills the screen unless `isSection`. */
 export function NoMeters({ plots, isSection }: { plots: Plot[]; isSection?: boolean }): ReactNode {
@@ -19,10 +16,7 @@ export function NoMeters({ plots, isSection }: { plots: Plot[]; isSection?: bool
   const action = {
     label: t('common.writeToBoard'),
     onPress: () =>
-      openQuestion(
-        truncateText(t('meters.empty.subject', { number }), MAX_NAME_LENGTH),
-        t('meters.empty.question', { number }),
-      ),
+      openQuestion(t('meters.empty.subject', { number }), t('meters.empty.question', { number })),
   };
   if (!isSection) {
     return (

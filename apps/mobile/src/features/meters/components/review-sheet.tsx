@@ -18,38 +18,42 @@ type ReviewSheetProps = {
 
 export function ReviewSheet({
   meter,
-  review: { value, doubt, consumption, replacedReading },
+  review: { value, warning, consumption, replacedReading },
   isVisible,
   onConfirm,
   onClose,
 }: ReviewSheetProps): ReactNode {
   const { t, language } = useLocale();
-  const format = (quantity: string): string => formatQuantity(quantity, meter.type, language);
+  const formatValue = (quantity: string): string => formatQuantity(quantity, meter.type, language);
   const sentences = [
-    doubt && t(`meters.review.${doubt}`),
-    replacedReading && t('meters.review.replacement', { value: format(replacedReading.value) }),
+    warning && t(`meters.review.${warning}`),
+    replacedReading &&
+      t('meters.review.replacement', { value: formatValue(replacedReading.value) }),
   ];
   return (
     <Sheet
       isVisible={isVisible}
-      title={t(doubt ? 'meters.review.checkTitle' : 'meters.review.replaceTitle')}
+      title={t(warning ? 'meters.review.checkTitle' : 'meters.review.replaceTitle')}
       text={sentences.filter(Boolean).join(' ')}
       action={{
-        label: t(doubt ? 'meters.review.confirm' : 'meters.review.replace'),
+        label: t(warning ? 'meters.review.confirm' : 'meters.review.replace'),
         onPress: onConfirm,
       }}
       closeLabel={t('meters.review.edit')}
       onClose={onClose}
     >
       {meter.lastAcceptedReading && (
-        <Figure label={t('meters.form.previous')} value={format(meter.lastAcceptedReading.value)} />
+        <Figure
+          label={t('meters.form.previous')}
+          value={formatValue(meter.lastAcceptedReading.value)}
+        />
       )}
-      <Figure label={t('meters.form.value')} value={format(value)} />
+      <Figure label={t('meters.form.value')} value={formatValue(value)} />
       {consumption !== undefined && (
         <Figure
           label={t('meters.form.consumption')}
-          value={format(consumption)}
-          color={doubt ? 'danger' : 'text'}
+          value={formatValue(consumption)}
+          color={warning ? 'danger' : 'text'}
         />
       )}
     </Sheet>

@@ -7,17 +7,17 @@ import { Input } from '@/shared/components/ui/input';
 import { Text } from '@/shared/components/ui/text';
 import { formatDate } from '@/shared/format/dates';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { openQuestion } from '@/shared/lib/navigation';
 import { useTheme } from '@/shared/theme/theme';
 
 import { formatQuantity, formatUnit } from '../lib/meter-labels';
-import { openQuestion } from '../lib/navigation';
 import { parseReadingValue, subtractValues } from '../lib/reading-value';
 import type { ReadingForm } from '../lib/use-reading-form';
 import { Figure } from './figure';
 
 /** A longer value is set in smaller type, so that every digit stays visible. */
 const MAX_LARGE_TYPE_LENGTH = 6;
-const MAX_TEXT_LENGTH = 20;
+const MAX_INPUT_LENGTH = 20;
 
 type ValueSectionProps = {
   meter: Meter;
@@ -39,7 +39,7 @@ export function ValueSection({
   const unit = formatUnit(meter.type, language);
   const { value, problem } = form.parsed;
   const previous = meter.lastAcceptedReading;
-  const format = (quantity: string): string => formatQuantity(quantity, meter.type, language);
+  const formatValue = (quantity: string): string => formatQuantity(quantity, meter.type, language);
 
   function askAboutReplacement(): void {
     openQuestion(
@@ -47,8 +47,8 @@ export function ValueSection({
       t('meters.replaced.question', {
         type: t(`meters.types.${meter.type}`),
         serial: meter.serial,
-        previous: format(previous?.value ?? '0'),
-        value: format(parseReadingValue(form.text).value ?? '0'),
+        previous: formatValue(previous?.value ?? '0'),
+        value: formatValue(parseReadingValue(form.text).value ?? '0'),
       }),
     );
   }
@@ -69,7 +69,7 @@ export function ValueSection({
           keyboardType="decimal-pad"
           returnKeyType="done"
           autoComplete="off"
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_INPUT_LENGTH}
           readOnly={form.isSubmitting}
           // Holds the height of the larger type.
           leading={<View className="-mr-2.5 h-20" />}
@@ -89,13 +89,13 @@ export function ValueSection({
         <>
           <Figure
             label={t('meters.form.consumption')}
-            value={value === undefined ? '—' : format(subtractValues(value, previous.value))}
+            value={value === undefined ? '—' : formatValue(subtractValues(value, previous.value))}
             color={value === undefined ? 'mutedText' : isImplausible ? 'danger' : 'primary'}
           />
           <Figure
             label={t('meters.form.previous')}
             detail={t('meters.form.acceptedOn', { date: formatDate(previous.date, language) })}
-            value={format(previous.value)}
+            value={formatValue(previous.value)}
           />
         </>
       )}

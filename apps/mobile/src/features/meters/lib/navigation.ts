@@ -12,7 +12,3 @@ export function openReadingForm(meterId: string): void {
 export function showSentReading(meterId: string, sentReadingId: string): void {
   router.dismissTo({ pathname: '/meters/[id]', params: { id: meterId, sentReadingId } });
 }
-
-export function openQuestion(subject: string, text: string): void {
-  router.navigate({ pathname: '/new-question', params: { subject, text } });
-}

@@ -46,12 +46,12 @@ it.each<[string, string, Scenario]>([
     { lastValue: '120', monthlyUse: '150', dayCount: 240 },
   ],
   ['a missing decimal point', '863', { type: 'water', lastValue: '84.215', monthlyUse: '20' }],
-])('doubts %s', (_, value, scenario) => {
-  expect(reviewValue(value, scenario)?.doubt).toBe('implausible');
+])('warns about %s', (_, value, scenario) => {
+  expect(reviewValue(value, scenario)?.warning).toBe('implausible');
 });
 
 it('asks to check a value that has nothing to be compared with', () => {
-  expect(reviewValue('15340', { lastAcceptedReading: undefined })?.doubt).toBe('first');
+  expect(reviewValue('15340', { lastAcceptedReading: undefined })?.warning).toBe('first');
 });
 
 it("names today's sent reading as the one to be replaced", () => {

@@ -16,7 +16,7 @@ const TYPICAL_MONTHLY_UNITS = { water: 15, electricity: 300 };
 export type Review = {
   value: string;
   /** `first` is a meter with no accepted reading to compare with. */
-  doubt: 'implausible' | 'first' | undefined;
+  warning: 'implausible' | 'first' | undefined;
   consumption: string | undefined;
   replacedReading: Reading | undefined;
 };
@@ -35,17 +35,17 @@ export function createReview(input: ReviewInput): Review | undefined {
   const { value, meter, today } = input;
   const { latestReading, lastAcceptedReading } = meter;
   const isReplacement = latestReading?.status === 'sent' && latestReading.date === today;
-  const doubt = findDoubt(input);
-  if (!doubt && !isReplacement) return undefined;
+  const warning = findWarning(input);
+  if (!warning && !isReplacement) return undefined;
   return {
     value,
-    doubt,
+    warning,
     consumption: lastAcceptedReading && subtractValues(value, lastAcceptedReading.value),
     replacedReading: isReplacement ? latestReading : undefined,
   };
 }
 
-function findDoubt({ value, meter, history, today }: ReviewInput): Review['doubt'] {
+function findWarning({ value, meter, history, today }: ReviewInput): Review['warning'] {
   const previous = meter.lastAcceptedReading;
   if (!previous) return 'first';
   const thousandths = convertToThousandths(value);

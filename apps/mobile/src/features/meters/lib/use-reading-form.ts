@@ -50,6 +50,7 @@ export function useReadingForm(meter: Meter): ReadingForm {
   const picker = useFilePicker();
   const upload = useUpload();
   const includesPhotoRef = useRef(true);
+  const isPickingRef = useRef(false);
   const [attemptId, setAttemptId] = useState(() => getDraft(meter.id)?.attempt?.id);
   const [responseId, setResponseId] = useState<string>();
 
@@ -60,11 +61,12 @@ export function useReadingForm(meter: Meter): ReadingForm {
       setAttemptId(id);
       return sendReading({ id, meterId: meter.id, value, photoId });
     });
-    await discardDraft(meter.id);
+    // The member may have reopened the form and edited the draft during the request.
+    if (getDraft(meter.id)?.attempt?.id === reading.id) await discardDraft(meter.id);
     setResponseId(reading.id);
   });
 
-  function forgetAttempt(): void {
+  function clearAttempt(): void {
     setAttemptId(undefined);
     form.clearErrors('root');
   }
@@ -72,19 +74,23 @@ export function useReadingForm(meter: Meter): ReadingForm {
   function changeText(text: string): void {
     field.onChange(text);
     form.clearErrors('value');
-    forgetAttempt();
+    clearAttempt();
     void updateDraft(meter.id, { text, takenAt: new Date().toISOString(), attempt: undefined });
   }
 
   async function pickPhoto(source: FileSource): Promise<void> {
+    // A second tap would end the wait for the photo while the camera is still open.
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
     await updateDraft(meter.id, { isAwaitingPhoto: true });
     const file = await picker.pickFile(source);
-    if (file) forgetAttempt();
+    if (file) clearAttempt();
     await receiveDraftPhoto(meter.id, file);
+    isPickingRef.current = false;
   }
 
   function removePhoto(): void {
-    forgetAttempt();
+    clearAttempt();
     void updateDraft(meter.id, { photo: undefined, attempt: undefined });
   }
 

@@ -122,7 +122,7 @@ function SubmitForm({ meter, plotNumber, draft, hasSaveFailed }: SubmitFormProps
         meter={meter}
         plotNumber={plotNumber}
         form={form}
-        isImplausible={review?.doubt === 'implausible'}
+        isImplausible={review?.warning === 'implausible'}
       />
       <PhotoSection form={form} photo={getDraftFile(draft)} />
       <ScreenActions>

@@ -9,7 +9,7 @@ import { Icon } from '@/shared/components/ui/icon';
 import { Notice } from '@/shared/components/ui/notice';
 import { Sheet } from '@/shared/components/ui/sheet';
 import { Text } from '@/shared/components/ui/text';
-import { convertToRoubles } from '@/shared/format/numbers';
+import { formatEditableAmount } from '@/shared/format/numbers';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { playSuccessFeedback } from '@/shared/lib/haptics';
 
@@ -32,7 +32,7 @@ export function CopyDetailsButton({ order }: { order: PaymentOrder }): ReactNode
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [copiedLabel, setCopiedLabel] = useState<string>();
   // Russian banks' forms take a decimal comma and no grouping.
-  const values = { ...order, amount: convertToRoubles(order.amountKop).replace('.', ',') };
+  const values = { ...order, amount: formatEditableAmount(order.amountKop, 'ru') };
   const fields = FIELD_NAMES.map((name) => ({
     label: t(`pay.fields.${name}`),
     value: values[name] ?? '',

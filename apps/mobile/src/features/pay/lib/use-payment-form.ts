@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useToday } from '@/features/account';
 import { createOutstandingAccrualsQuery, getPayableKop } from '@/features/billing';
-import { convertToRoubles, formatDecimal } from '@/shared/format/numbers';
+import { formatEditableAmount } from '@/shared/format/numbers';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import { parseAmount } from './parse-amount';
@@ -34,7 +34,7 @@ export function usePaymentForm(plot: Plot, accrualId: string | undefined): Payme
   const accrualKop = accrual ? getPayableKop(accrual, plot) : 0;
   const defaultKop = accrualId ? accrualKop : plot.debtKop;
   const amountText =
-    typedAmount ?? (defaultKop > 0 ? formatDecimal(convertToRoubles(defaultKop), language) : '');
+    typedAmount ?? (defaultKop > 0 ? formatEditableAmount(defaultKop, language) : '');
   const { amountKop, error } = parseAmount(amountText);
 
   function buildPurpose(): string {

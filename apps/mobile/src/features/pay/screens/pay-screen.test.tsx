@@ -54,6 +54,12 @@ it('opens empty for a plot with an advance, and accepts an amount', async () => 
   expect(await findPayload()).toContain('|Sum=100000|Purpose=Участок 12, аванс за');
 });
 
+it('offers the amount without grouping, so that deleting digits cannot change its meaning', async () => {
+  await renderSignedInApp('/pay');
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('2450.00');
+});
+
 it('names the cause of a bad amount and shows no code', async () => {
   await renderSignedInApp('/pay');
   await findPayload();

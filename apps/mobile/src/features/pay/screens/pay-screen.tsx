@@ -1,6 +1,6 @@
 import type { Association, Plot } from '@kalitka/api-types';
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
 
@@ -12,6 +12,7 @@ import { ScrollScreen } from '@/shared/components/screen/scroll-screen';
 import { EmptyState } from '@/shared/components/ui/empty-state';
 import { SkeletonShape } from '@/shared/components/ui/skeleton';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { openQuestion } from '@/shared/lib/navigation';
 
 import { PaymentPanel } from '../components/payment-panel';
 import { getBankDetails } from '../lib/payment-payload';
@@ -58,7 +59,6 @@ function PayContent({
 
   if (!plot) return <NoPlots />;
   if (!bankDetails) {
-    const subject = t('pay.missingDetailsSubject');
     return (
       <EmptyState
         icon={Landmark}
@@ -67,7 +67,7 @@ function PayContent({
         text={t('pay.missingDetailsText')}
         action={{
           label: t('common.writeToBoard'),
-          onPress: () => router.navigate({ pathname: '/new-question', params: { subject } }),
+          onPress: () => openQuestion(t('pay.missingDetailsSubject')),
         }}
       />
     );

@@ -1,5 +1,4 @@
 import type { Vote } from '@kalitka/api-types';
-import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
@@ -7,6 +6,7 @@ import { EmailConfirmationNotice, useAccount } from '@/features/account';
 import { Notice } from '@/shared/components/ui/notice';
 import { formatDateTime } from '@/shared/format/dates';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { openQuestion } from '@/shared/lib/navigation';
 
 import type { Restriction } from '../lib/vote-rules';
 
@@ -36,11 +36,7 @@ export function RestrictionNotice({ vote, restriction }: RestrictionNoticeProps)
           text={t('votes.restrictions.noVotingRight')}
           action={{
             label: t('common.writeToBoard'),
-            onPress: () =>
-              router.navigate({
-                pathname: '/new-question',
-                params: { subject: t('votes.restrictions.questionSubject') },
-              }),
+            onPress: () => openQuestion(t('votes.restrictions.questionSubject')),
           }}
         />
       );

@@ -1,10 +1,10 @@
 import type { Vote } from '@kalitka/api-types';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '@/features/account';
 import { Notice } from '@/shared/components/ui/notice';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { openQuestion } from '@/shared/lib/navigation';
 
 import { getBallotChoices } from '../lib/vote-rules';
 import { QuestionResult } from './question-result';
@@ -42,7 +42,7 @@ export function VoteResults({ vote }: { vote: Vote }): ReactNode {
         text={t('votes.results.note')}
         action={{
           label: t('votes.results.requestMinutes'),
-          onPress: () => router.navigate({ pathname: '/new-question', params: minutesRequest }),
+          onPress: () => openQuestion(minutesRequest.subject, minutesRequest.text),
         }}
       />
     </>

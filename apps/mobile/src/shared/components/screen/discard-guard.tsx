@@ -5,8 +5,10 @@ import { type ReactNode, useState } from 'react';
 import { Sheet } from '@/shared/components/ui/sheet';
 import { useLocale } from '@/shared/i18n/use-locale';
 
+type DiscardGuardProps = { isActive: boolean; isSending?: boolean };
+
 /** While `isActive`, asks before Back or a swipe leaves the screen with typed text. */
-export function DiscardGuard({ isActive }: { isActive: boolean }): ReactNode {
+export function DiscardGuard({ isActive, isSending = false }: DiscardGuardProps): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -17,7 +19,7 @@ export function DiscardGuard({ isActive }: { isActive: boolean }): ReactNode {
     else navigation.dispatch(action);
   });
 
-  function leave(): void {
+  function dispatchBlockedAction(): void {
     setBlockedAction(undefined);
     if (blockedAction) navigation.dispatch(blockedAction);
   }
@@ -26,8 +28,12 @@ export function DiscardGuard({ isActive }: { isActive: boolean }): ReactNode {
     <Sheet
       isVisible={blockedAction !== undefined}
       title={t('common.discard.title')}
-      text={t('common.discard.text')}
-      action={{ label: t('common.discard.confirm'), variant: 'danger', onPress: leave }}
+      text={t(isSending ? 'common.discard.sendingText' : 'common.discard.text')}
+      action={{
+        label: t('common.discard.confirm'),
+        variant: 'danger',
+        onPress: dispatchBlockedAction,
+      }}
       closeLabel={t('common.discard.cancel')}
       onClose={() => setBlockedAction(undefined)}
     />

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useLocale } from '@/shared/i18n/use-locale';
 import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { getTextStyle, type TextVariant, useTheme } from '@/shared/theme/theme';
 
@@ -34,6 +35,7 @@ export function Input({
   onBlur,
   ...props
 }: InputProps): ReactNode {
+  const { t } = useLocale();
   const { colors, fontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   // A line height misplaces the text of a single-line input on iOS.
@@ -49,6 +51,10 @@ export function Input({
           {...props}
           aria-label={label}
           accessibilityHint={error}
+          // iOS labels the button above a number pad in English by default.
+          inputAccessoryViewButtonLabel={t(
+            props.returnKeyType === 'next' ? 'common.next' : 'common.done',
+          )}
           allowFontScaling={false}
           placeholderTextColor={colors.mutedText}
           cursorColor={colors.primary}

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,11 @@ export function Sheet({
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Modal
       visible={isVisible}
@@ -59,6 +64,7 @@ export function Sheet({
           >
             <ScrollView
               alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
               contentContainerStyle={{
                 padding: sizes.gutter,
                 paddingBottom: insets.bottom + sizes.gutter / 2,

@@ -3,6 +3,8 @@ export const en = {
   all: 'All',
   back: 'Back',
   close: 'Close',
+  done: 'Done',
+  next: 'Next',
   loading: 'Loading',
   retry: 'Try again',
   showMore: 'Show more',
@@ -43,6 +45,8 @@ export const en = {
   discard: {
     title: 'Leave without sending?',
     text: 'What you have entered will be lost.',
+    sendingText:
+      'Sending is not finished, but it may already have reached the board. Check before you send again.',
     confirm: 'Leave',
     cancel: 'Keep editing',
   },
@@ -62,6 +66,8 @@ export const ru = {
   all: 'Все',
   back: 'Назад',
   close: 'Закрыть',
+  done: 'Готово',
+  next: 'Далее',
   loading: 'Загрузка',
   retry: 'Повторить',
   showMore: 'Показать ещё',
@@ -91,7 +97,7 @@ export const ru = {
     link: 'На устройстве нет приложения, которое может это открыть.',
     activity: 'Часть голосований, сообщений или новостей не загрузилась.',
     required: 'Заполните это поле',
-    tooLong: 'Слишком длинный текст, предел символов: {{limit}}',
+    tooLong: 'Сократите текст до {{limit}} символов',
   },
   loadFailure: {
     title: 'Не удалось загрузить',
@@ -100,9 +106,11 @@ export const ru = {
     goneHint: 'Правление удалило эту запись, или она больше не относится к вам.',
   },
   discard: {
-    title: 'Выйти без отправки?',
+    title: 'Закрыть без отправки?',
     text: 'Введённое не сохранится.',
-    confirm: 'Выйти',
+    sendingText:
+      'Отправка не закончена, но могла уже дойти до правления. Проверьте, прежде чем отправлять снова.',
+    confirm: 'Не отправлять',
     cancel: 'Остаться',
   },
   notFound: {
