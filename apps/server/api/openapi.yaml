@@ -163,6 +163,17 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Application' }
         default: { $ref: '#/components/responses/Failure' }
+  /applications/{id}:
+    delete:
+      operationId: withdrawApplication
+      summary: Withdraw an own pending application
+      description: The application is deleted, so a repeat is 404. A decided one is 409 `application_not_pending`.
+      x-applicant-access: true
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Failure' }
   /plots:
     get:
       operationId: listPlots

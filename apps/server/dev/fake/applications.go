@@ -65,6 +65,22 @@ func (s *store) CreateApplication(ctx context.Context, request memberapi.CreateA
 	return memberapi.CreateApplication201JSONResponse(*application), nil
 }
 
+func (s *store) WithdrawApplication(ctx context.Context, request memberapi.WithdrawApplicationRequestObject) (memberapi.WithdrawApplicationResponseObject, error) {
+	user := s.getUser(ctx)
+	isRequested := func(application *memberapi.Application) bool { return application.ID == request.ID }
+	application, err := findItem(user.applications, isRequested)
+	if err != nil {
+		return nil, err
+	}
+	if application.Status != memberapi.ApplicationStatusPending {
+		return nil, applications.ErrNotPending
+	}
+	user.applications = slices.DeleteFunc(user.applications, isRequested)
+	delete(user.creations, request.ID)
+	s.publishChange(user, memberapi.ResourceApplications)
+	return memberapi.WithdrawApplication204Response{}, nil
+}
+
 func (s *store) addApplication(user *user, id uuid.UUID, content applications.Content) (*memberapi.Application, error) {
 	if err := user.checkCanApply(content); err != nil {
 		return nil, err

@@ -63,6 +63,14 @@ var contract = map[string]func(t *testing.T, baseURL string){
 		oleg.Post("/applications", request).RequireStatus(http.StatusCreated)
 		oleg.Post("/applications", request).RequireError(http.StatusUnprocessableEntity, "plot_application_pending")
 	},
+	"OnlyAuthorWithdrawsApplicationOnce": func(t *testing.T, baseURL string) {
+		oleg := signIn(t, baseURL, "oleg")
+		application := apitest.Decode[memberapi.Application](oleg.Post("/applications", apitest.Object{"kind": "extra_plot", "plotNumbers": "70"}))
+		path := "/applications/" + application.ID.String()
+		signIn(t, baseURL, "pavel").Send(http.MethodDelete, path, nil).RequireError(http.StatusNotFound, "not_found")
+		oleg.Send(http.MethodDelete, path, nil).RequireStatus(http.StatusNoContent)
+		oleg.Send(http.MethodDelete, path, nil).RequireError(http.StatusNotFound, "not_found")
+	},
 	"LowerReadingIsRefused": func(t *testing.T, baseURL string) {
 		anna := signIn(t, baseURL, "anna")
 		anna.Post("/readings", buildReading(anna, "1519")).RequireError(http.StatusUnprocessableEntity, "reading_too_low")

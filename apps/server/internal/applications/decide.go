@@ -40,6 +40,7 @@ func (s *Service) Decide(ctx context.Context, associationID, applicationID uuid.
 		if err := s.storeDecision(tx, view.Application, decision); err != nil {
 			return err
 		}
+		// If the author withdrew before storeDecision took the user's lock, this read fails and rolls the decision back.
 		view, err = loadBoardView(tx, associationID, applicationID)
 		return err
 	})

@@ -1,6 +1,7 @@
 package applications_test
 
 import (
+	"net/http"
 	"testing"
 
 	"kalitka/server/internal/apitest"
@@ -53,6 +54,10 @@ func (f fixture) putEntry(overrides ...apitest.Object) {
 
 func (f fixture) decide(applicationID uuid.UUID, decision apitest.Object) apitest.Response {
 	return f.board.Post("/records/applications/"+applicationID.String()+"/decision", decision)
+}
+
+func (f fixture) withdraw(applicationID uuid.UUID) apitest.Response {
+	return f.user.Send(http.MethodDelete, "/applications/"+applicationID.String(), nil)
 }
 
 func (f fixture) listOwn() []memberapi.Application {

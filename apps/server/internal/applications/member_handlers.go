@@ -28,6 +28,11 @@ func (h MemberHandlers) CreateApplication(ctx context.Context, request memberapi
 	return memberapi.CreateApplication201JSONResponse(toMemberApplication(view)), err
 }
 
+// WithdrawApplication handles DELETE /applications/{id}.
+func (h MemberHandlers) WithdrawApplication(ctx context.Context, request memberapi.WithdrawApplicationRequestObject) (memberapi.WithdrawApplicationResponseObject, error) {
+	return memberapi.WithdrawApplication204Response{}, h.Service.Withdraw(ctx, principal.GetUser(ctx).ID, request.ID)
+}
+
 func toMemberApplication(view UserView) memberapi.Application {
 	return memberapi.Application{
 		ID: view.ID, Kind: view.Kind, Association: view.Association, Status: view.Status, Reason: view.Reason,

@@ -58,6 +58,7 @@ func buildMemberRules(records recordSet) []accessRule {
 		{operation: "GET /associations", role: roleApplicant, query: "?q=birch"},
 		{operation: "GET /applications", role: roleApplicant, outsiderStatus: ok, listedID: records.applicationID},
 		{operation: "POST /applications", role: roleApplicant},
+		{operation: "DELETE /applications/{id}", role: roleApplicant, id: records.withdrawableApplicationID, outsiderStatus: notFound},
 		{operation: "GET /plots", outsiderStatus: ok, listedID: records.plotID},
 		{operation: "GET /accruals", query: "?plotId=" + records.plotID.String(), outsiderStatus: notFound, listedID: records.accrualID},
 		{operation: "GET /accruals/{id}/breakdown", id: records.accrualID, outsiderStatus: notFound},

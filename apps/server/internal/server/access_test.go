@@ -88,9 +88,12 @@ func TestAccess_ConfinesApplicant(t *testing.T) {
 		// Some operations end the session or the account.
 		status := rule.send(seeded.server.SignUp(fmt.Sprintf("applicant%d@example.com", index)), records).Status
 
-		if rule.role == roleMember {
+		switch {
+		case rule.role == roleMember:
 			assert.Equal(t, http.StatusForbidden, status, rule.operation)
-		} else {
+		case rule.outsiderStatus != 0:
+			assert.Equal(t, rule.outsiderStatus, status, rule.operation)
+		default:
 			assert.NotContains(t, refusalStatuses, status, rule.operation)
 		}
 	}

@@ -27,6 +27,8 @@ type recordSet struct {
 	externalID                                                         string
 	plotID, accrualID, paymentID, meterID, readingID, voteID, ballotID uuid.UUID
 	questionID, newsID, threadID, messageID, uploadID, applicationID   uuid.UUID
+	// withdrawableApplicationID is a second application, so that a withdrawal leaves the first for the board.
+	withdrawableApplicationID uuid.UUID
 }
 
 func createAssociation(t *testing.T) seededAssociation {
@@ -90,5 +92,6 @@ func (s seededAssociation) addRecordSet(number int) recordSet {
 	thread := apitest.Decode[memberapi.Thread](s.owner.Post("/threads", object{"subject": "Road", "text": "When?", "attachmentId": records.uploadID}))
 	records.threadID, records.messageID = thread.ID, thread.LastMessage.ID
 	records.applicationID = apitest.Decode[memberapi.Application](s.owner.Post("/applications", object{"kind": "extra_plot", "plotNumbers": id + "a"})).ID
+	records.withdrawableApplicationID = apitest.Decode[memberapi.Application](s.owner.Post("/applications", object{"kind": "extra_plot", "plotNumbers": id + "b"})).ID
 	return records
 }
