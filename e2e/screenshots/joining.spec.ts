@@ -97,6 +97,19 @@ defineScene('application pending', async (scene) => {
   await scene.capture('application-offline');
 });
 
+defineScene('application withdrawal', async (scene) => {
+  const { page, text, capture } = scene;
+  const { withdraw } = text.applications;
+  await openAsApplicant(scene, buildApplication(scene, { status: 'pending' }));
+  await pressButton(page, withdraw.action);
+  await expect(findText(page, withdraw.title)).toBeVisible();
+  await capture('application-withdraw');
+  await interceptApi(page, /^\/applications\/.+/, 'abort');
+  await pressButton(page, withdraw.confirm);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('application-withdraw-failed');
+});
+
 defineScene('application rejected', async (scene) => {
   await openAsApplicant(scene, buildApplication(scene, { status: 'rejected' }));
   await scene.capture('application-rejected');

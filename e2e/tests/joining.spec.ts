@@ -71,6 +71,18 @@ test('a rejected applicant reads the reason and applies again', async ({ page, b
   ]);
 });
 
+test('an applicant withdraws and applies again', async ({ page, board, email }) => {
+  await applyToJoin(page, board, email);
+
+  await pressButton(page, 'Withdraw the application');
+  await pressButton(page, 'Withdraw');
+
+  await expect(page.getByRole('heading', { name: 'Find association' })).toBeVisible();
+  expect(await listPendingApplications(board)).toEqual([]);
+  await submitJoinForm(page, board);
+  await expect(findText(page, 'Pending')).toBeVisible();
+});
+
 test("an applicant cannot open a member's screen", async ({ page, email }) => {
   await signUp(page, email);
 

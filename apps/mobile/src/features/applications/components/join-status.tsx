@@ -17,6 +17,7 @@ import { useAnnouncement } from '@/shared/lib/use-announcement';
 
 import { formatDayAndTime, formatPlotNumbers, statusStyles } from '../lib/application-labels';
 import { openJoinForm } from '../lib/navigation';
+import { WithdrawButton } from './withdraw-button';
 
 export function JoinStatus({ application }: { application: Application }): ReactNode {
   const { t } = useLocale();
@@ -47,6 +48,7 @@ export function JoinStatus({ application }: { application: Application }): React
         </Card>
       )}
       <Steps application={application} />
+      {status === 'pending' && <WithdrawButton application={application} />}
       {status === 'rejected' && (
         <ScreenActions>
           <Button

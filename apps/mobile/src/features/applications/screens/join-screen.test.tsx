@@ -1,9 +1,10 @@
 import type { Application } from '@kalitka/api-types';
 import { buildApplication } from '@test/application-fixtures';
 import { association, buildAccount } from '@test/fixtures';
-import { mockJson, mockNetworkError } from '@test/mock-server';
+import { mockJson, mockNetworkError, mockRoute } from '@test/mock-server';
 import { fillField, pressButton, renderSignedInApp, setOnline } from '@test/render-app';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { queryClient } from '@/shared/api/query-client';
 
@@ -167,5 +168,71 @@ describe('status', () => {
     });
 
     expect(await screen.findByText('Total debt · 1 plot')).toBeOnTheScreen();
+  });
+});
+
+describe('withdrawal', () => {
+  const pending = buildApplication({ id: 'pending-application' });
+  const path = `/applications/${pending.id}`;
+  const mockDeletion = () =>
+    mockRoute('delete', path, () => new HttpResponse(null, { status: 204 }));
+
+  /** Later refetches fail, so the screen can change only through the withdrawal's response. */
+  async function openReview(items = [pending]) {
+    await renderApplicantApp(items);
+    await pressButton('Withdraw the application');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    mockNetworkError('get', '/applications');
+  }
+
+  it('shows the search', async () => {
+    const requests = mockDeletion();
+    await openReview();
+
+    await pressButton('Withdraw');
+
+    expect(await screen.findByLabelText('Name or region')).toBeOnTheScreen();
+    expect(requests).toHaveLength(1);
+  });
+
+  it('shows the search rather than an earlier rejection', async () => {
+    mockDeletion();
+    await openReview([pending, rejected]);
+
+    await pressButton('Withdraw');
+
+    expect(await screen.findByLabelText('Name or region')).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the review is closed', async () => {
+    const requests = mockDeletion();
+    await openReview();
+
+    await pressButton('Keep waiting');
+
+    expect(screen.queryByText('Withdraw the application?')).not.toBeOnTheScreen();
+    expect(requests).toHaveLength(0);
+  });
+
+  it('treats 404 on a retry as success', async () => {
+    mockNetworkError('delete', path);
+    await openReview();
+    await pressButton('Withdraw');
+    await screen.findAllByText('No connection');
+    mockJson('delete', path, { code: 'not_found', message: 'Not found' }, 404);
+
+    await pressButton('Withdraw');
+
+    expect(await screen.findByLabelText('Name or region')).toBeOnTheScreen();
+  });
+
+  it('shows the decision that came first', async () => {
+    mockJson('delete', path, { code: 'application_not_pending', message: 'Decided' }, 409);
+    await openReview();
+    mockJson('get', '/applications', { items: [{ ...rejected, id: pending.id }] });
+
+    await pressButton('Withdraw');
+
+    expect(await screen.findByText('Wrong plot')).toBeOnTheScreen();
   });
 });

@@ -5,7 +5,8 @@ import type {
   AssociationSummaryList,
 } from '@kalitka/api-types';
 
-import { getJson, postJson } from '@/shared/api/http-client';
+import { getJson, httpClient, postJson } from '@/shared/api/http-client';
+import { hasErrorCode } from '@/shared/api/request-error';
 
 export function searchAssociations(text: string, cursor?: string): Promise<AssociationSummaryList> {
   return getJson('/associations', { q: text, cursor });
@@ -18,4 +19,13 @@ export async function fetchApplications(): Promise<Application[]> {
 
 export function createApplication(request: ApplicationRequest): Promise<Application> {
   return postJson('/applications', request);
+}
+
+/** Also resolves if the application is already gone, as on a retry after a lost response. */
+export async function withdrawApplication(applicationId: string): Promise<void> {
+  try {
+    await httpClient.delete(`/applications/${applicationId}`);
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
 }

@@ -40,6 +40,13 @@ export const en = {
     rejected: 'The board rejected it',
     opening: 'Your account opens',
   },
+  withdraw: {
+    action: 'Withdraw the application',
+    title: 'Withdraw the application?',
+    text: 'The board of {{name}} will no longer see it. You can then apply again, to this association or another.',
+    confirm: 'Withdraw',
+    cancel: 'Keep waiting',
+  },
   extraPlot: {
     title: 'Another plot of mine',
     section: 'Applications',
@@ -90,6 +97,13 @@ export const ru = {
     approved: 'Правление одобрило заявку',
     rejected: 'Правление отклонило заявку',
     opening: 'Откроется личный кабинет',
+  },
+  withdraw: {
+    action: 'Отозвать заявку',
+    title: 'Отозвать заявку?',
+    text: 'Правление {{name}} больше её не увидит. Вы сможете подать новую заявку в это или другое товарищество.',
+    confirm: 'Отозвать',
+    cancel: 'Ждать решения',
   },
   extraPlot: {
     title: 'Ещё один мой участок',
