@@ -129,6 +129,8 @@ async function captureVariants(page: Page, name: string, language: string) {
       layout.fontSize,
     );
     await page.setViewportSize(layout.viewport);
+    // react-native-web misses a theme change that arrives in the same frame as a resize.
+    await waitForPaint(page);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${name}.${language}-${colorScheme}-${layout.name}`);
@@ -153,10 +155,14 @@ async function captureVariants(page: Page, name: string, language: string) {
     .toEqual([]);
 }
 
-async function saveScreenshot(page: Page, fileName: string) {
+async function waitForPaint(page: Page) {
   await page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
+}
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await waitForPaint(page);
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`),
     animations: 'disabled',

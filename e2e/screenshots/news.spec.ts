@@ -34,7 +34,7 @@ defineScene('home without its sections', async ({ page, text, open, capture }) =
   await capture('home-sections-loading');
   await interceptApi(page, sectionPaths, { status: 503, json: {} });
   await page.reload();
-  await expect(findText(page, text.news.homeFailure)).toBeVisible();
+  await expect(findText(page, text.common.errors.activity)).toBeVisible();
   await capture('home-sections-failed');
 });
 

@@ -40,7 +40,9 @@ it('picks Russian plurals on an engine without Intl.PluralRules', () => {
   jest.resetModules();
   const { i18n } = jest.requireActual('./i18n');
 
-  const texts = [1, 2, 5].map((count) => i18n.t('billing.totalDebt', { count, lng: 'ru' }));
+  const texts = [1, 2, 5].map((count) =>
+    i18n.t('billing.totalDebt', { count, lng: 'ru' }).replace(/\s/g, ' '),
+  );
 
   Object.assign(Intl, { PluralRules });
   expect(texts).toEqual([

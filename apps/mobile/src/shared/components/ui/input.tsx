@@ -67,7 +67,7 @@ export function Input({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 self-stretch py-3.5 web:outline-none ${height === 'tall' ? 'min-h-32' : ''}`}
+          className={`min-w-0 flex-1 self-stretch py-3.5 web:outline-none ${height === 'tall' ? 'min-h-32 web:[field-sizing:content]' : ''}`}
           style={{ fontFamily, fontSize, color: colors.text, textAlign: align }}
         />
         {trailing}

@@ -3,8 +3,9 @@ import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomInset } from '@/shared/components/screen/screen';
 import { useLocale } from '@/shared/i18n/use-locale';
-import { sizes, ThemeScope } from '@/shared/theme/theme';
+import { ThemeScope } from '@/shared/theme/theme';
 
 import { Button, type ButtonProps } from './button';
 import { ErrorNotice } from './notice';
@@ -34,6 +35,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -63,30 +65,29 @@ export function Sheet({
             onAccessibilityEscape={onClose}
           >
             <ScrollView
+              tabIndex={0}
+              className="web:outline-none"
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{
-                padding: sizes.gutter,
-                paddingBottom: insets.bottom + sizes.gutter / 2,
-              }}
             >
-              <View className="gap-3 pt-1">
+              <View className="gap-3 px-gutter pb-1 pt-6">
                 <Text variant="title" role="heading">
                   {title}
                 </Text>
                 {!!text && <Text color="mutedText">{text}</Text>}
                 {children}
-                <ErrorNotice message={error} />
-                <View className="gap-1 pt-1">
-                  {action && <Button {...action} />}
-                  <Button
-                    label={closeLabel ?? t('common.close')}
-                    variant="plain"
-                    onPress={onClose}
-                  />
-                </View>
               </View>
             </ScrollView>
+            {/* Outside the scroll view, so that large text never hides the way out. */}
+            <View className="gap-1 px-gutter pt-3" style={{ paddingBottom: bottomInset }}>
+              {!!error && (
+                <View className="pb-2">
+                  <ErrorNotice message={error} />
+                </View>
+              )}
+              {action && <Button {...action} />}
+              <Button label={closeLabel ?? t('common.close')} variant="plain" onPress={onClose} />
+            </View>
           </View>
         </View>
       </ThemeScope>
