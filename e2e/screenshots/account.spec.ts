@@ -1,5 +1,6 @@
 import type { Account } from '@kalitka/api-types';
 
+import { demoEmails } from '../dev/demo-logins';
 import { apiUrl } from '../support/environment';
 import { expect, fillField, findText, pressButton } from '../support/test';
 import {
@@ -15,7 +16,7 @@ const ACCOUNT_PATH = /^\/me$/;
 
 /** Opens `url` as a demo member whose account is changed only in the app's view. */
 async function openWithAccount({ page, open }: Scene, url: string, overrides: Partial<Account>) {
-  const { token } = await getDemoSession('anna@example.com');
+  const { token } = await getDemoSession(demoEmails.en);
   const response = await fetch(`${apiUrl}/me`, { headers: { Authorization: `Bearer ${token}` } });
   const account = (await response.json()) as Account;
   await interceptApi(page, ACCOUNT_PATH, { json: { ...account, ...overrides } });
@@ -45,7 +46,7 @@ defineScene('profile', async ({ page, text, open, capture }) => {
 });
 
 defineScene('profile with awkward data', async ({ page, open, capture }) => {
-  await open('/profile', 'stress@example.com');
+  await open('/profile', demoEmails.awkward);
   await waitUntilLoaded(page);
   await capture('profile-awkward');
 });

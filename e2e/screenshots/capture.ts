@@ -5,17 +5,16 @@ import type { Session } from '@kalitka/api-types';
 import { expect, type Page, test } from '@playwright/test';
 
 import { translations } from '../../apps/mobile/src/shared/i18n/translations';
+import { DEMO_PASSWORD, demoEmails } from '../dev/demo-logins';
 import { apiUrl, BUNDLED_API_HOST } from '../support/environment';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const DEMO_PASSWORD = 'kalitka-demo';
 const MAX_PAGE_HEIGHT = 2400;
 
 const layouts = [
   { name: 'regular', viewport: { width: 390, height: 844 }, fontSize: '16px' },
   { name: 'large', viewport: { width: 360, height: 640 }, fontSize: '32px' },
 ];
-const demoEmails = { en: 'anna@example.com', ru: 'galina@example.com' };
 const sessions = new Map<string, Promise<Session>>();
 
 export type Scene = {

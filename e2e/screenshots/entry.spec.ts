@@ -1,3 +1,4 @@
+import { demoEmails } from '../dev/demo-logins';
 import { expect, fillField, findText, pressButton } from '../support/test';
 import { defineScene, interceptApi, waitUntilLoaded } from './capture';
 
@@ -24,7 +25,7 @@ defineScene('forgot password', async ({ page, text, open, capture }) => {
   await pressButton(page, text.auth.reset.action);
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('forgot-password-refused');
-  await fillField(page, text.auth.email, 'anna@example.com');
+  await fillField(page, text.auth.email, demoEmails.en);
   await pressButton(page, text.auth.reset.action);
   await expect(findText(page, text.auth.reset.doneTitle)).toBeVisible();
   await capture('forgot-password-done');

@@ -1,5 +1,6 @@
 import type { Application, AssociationSummary } from '@kalitka/api-types';
 
+import { demoEmails } from '../dev/demo-logins';
 import { expect, fillField, findText, pressButton } from '../support/test';
 import {
   captureLoadStates,
@@ -9,7 +10,7 @@ import {
   waitUntilLoaded,
 } from './capture';
 
-const APPLICANT_EMAIL = 'pavel@example.com';
+const APPLICANT_EMAIL = demoEmails.applicant;
 const APPLICATIONS_PATH = /^\/applications$/;
 
 const samples = {

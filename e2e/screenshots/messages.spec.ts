@@ -1,3 +1,4 @@
+import { demoEmails } from '../dev/demo-logins';
 import { chooseFile, PDF_CONTENT } from '../support/attachments';
 import { expect, fillField, findText, pressButton } from '../support/test';
 import {
@@ -43,7 +44,7 @@ defineScene('messages', async (scene) => {
 });
 
 defineScene('messages with awkward data', (scene) =>
-  captureThreadScreens(scene, '-awkward', 'stress@example.com'),
+  captureThreadScreens(scene, '-awkward', demoEmails.awkward),
 );
 
 defineScene('new question', async ({ page, language, text, open, capture }) => {

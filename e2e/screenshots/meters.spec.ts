@@ -1,5 +1,6 @@
 import type { MeterList } from '@kalitka/api-types';
 
+import { demoEmails } from '../dev/demo-logins';
 import { apiUrl } from '../support/environment';
 import { pickPhoto } from '../support/meters';
 import { expect, fillField, findText, pressButton } from '../support/test';
@@ -12,7 +13,7 @@ import {
   waitUntilLoaded,
 } from './capture';
 
-const DEMO_EMAIL = 'anna@example.com';
+const DEMO_EMAIL = demoEmails.en;
 
 /** The day register of the demo member, whose last accepted reading is 1520. */
 async function fetchDemoMeter() {
@@ -52,7 +53,7 @@ defineScene('meters', async (scene) => {
 });
 
 defineScene('meters with awkward data', async (scene) => {
-  await scene.open('/meters', 'stress@example.com');
+  await scene.open('/meters', demoEmails.awkward);
   await captureMeterScreens(scene, '-awkward');
   await fillField(scene.page, scene.text.meters.form.value, '9999999,999');
   await scene.capture('reading-typed-awkward');

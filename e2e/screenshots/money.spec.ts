@@ -1,3 +1,4 @@
+import { demoEmails } from '../dev/demo-logins';
 import { expect, fillField, findText, openTab, pressButton } from '../support/test';
 import { captureLoadStates, defineScene, type Scene, waitUntilLoaded } from './capture';
 
@@ -35,7 +36,7 @@ defineScene('money', async (scene) => {
 });
 
 defineScene('money with awkward data', async (scene) => {
-  await scene.open('/', 'stress@example.com');
+  await scene.open('/', demoEmails.awkward);
   await captureMoneyScreens(scene, '-awkward');
 });
 
@@ -50,7 +51,7 @@ defineScene('pay states', async ({ page, text, open, capture }) => {
 });
 
 defineScene('pay without bank details', async ({ page, text, open, capture }) => {
-  await open('/pay', 'oleg@example.com');
+  await open('/pay', demoEmails.withoutRecords);
   await expect(findText(page, text.pay.missingDetails)).toBeVisible();
   await capture('pay-missing-details');
 });

@@ -1,3 +1,4 @@
+import { demoEmails } from '../dev/demo-logins';
 import { expect, findText } from '../support/test';
 import {
   captureLoadStates,
@@ -22,7 +23,7 @@ defineScene('news', async (scene) => {
 });
 
 defineScene('news with awkward data', async (scene) => {
-  await scene.open('/news', 'stress@example.com');
+  await scene.open('/news', demoEmails.awkward);
   await captureNewsScreens(scene, '-awkward');
 });
 

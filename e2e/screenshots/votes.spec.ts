@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { demoEmails } from '../dev/demo-logins';
 import { expect, findText, openTab, pressButton } from '../support/test';
 import {
   captureLoadStates,
@@ -52,7 +53,7 @@ defineScene('votes', async (scene) => {
 });
 
 defineScene('votes with awkward data', async (scene) => {
-  await scene.open('/votes', 'stress@example.com');
+  await scene.open('/votes', demoEmails.awkward);
   await captureVoteScreens(scene, '-awkward');
 });
 
@@ -93,7 +94,7 @@ defineScene('vote that takes no ballot', async ({ page, language, open, capture 
   };
   for (const [name, overrides] of Object.entries(variants)) await captureVote(name, overrides);
 
-  const account = { email: 'anna@example.com', status: 'member', locale: language };
+  const account = { email: demoEmails.en, status: 'member', locale: language };
   await interceptApi(page, /^\/me$/, {
     json: { ...account, emailConfirmed: true, canVote: false },
   });
