@@ -16,6 +16,9 @@ import (
 	"gorm.io/gorm"
 )
 
+// processorsPerHash leaves most processors to members' reads during a burst of sign-ins.
+const processorsPerHash = 4
+
 // User is a login. A register entry links to it through members.user_id.
 type User struct {
 	ID                   uuid.UUID
@@ -51,6 +54,6 @@ func NewService(db *gorm.DB, clock clock.Clock, options Options) (*Service, erro
 	if err != nil {
 		return nil, fmt.Errorf("hash dummy password at cost %d: %w", options.PasswordCost, err)
 	}
-	hashSlots := semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2)))
+	hashSlots := semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/processorsPerHash)))
 	return &Service{db: db, clock: clock, options: options, dummyHash: string(dummyHash), hashSlots: hashSlots}, nil
 }
