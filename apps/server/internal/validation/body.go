@@ -15,13 +15,12 @@ import (
 	"kalitka/server/internal/apperror"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"golang.org/x/text/encoding"
-	"golang.org/x/text/encoding/unicode"
-	"golang.org/x/text/transform"
 )
 
 // pathCapacity lets the paths of all fields share one array.
 const pathCapacity = 8
+
+const byteOrderMark = "\uFEFF"
 
 // Body is a checked request body. The generated handlers bind its ValidatedValue, which saves
 // encoding it and decoding it again. They read it as JSON only if that fails.
@@ -49,11 +48,14 @@ func (*Body) Close() error { return nil }
 
 // ReadText reads a whole body, which must be UTF-8, and drops its byte order mark.
 func ReadText(body io.Reader) ([]byte, error) {
-	content, err := io.ReadAll(transform.NewReader(body, transform.Chain(encoding.UTF8Validator, unicode.UTF8BOM.NewDecoder())))
+	content, err := io.ReadAll(body)
 	if err != nil {
 		return nil, convertReadError(err)
 	}
-	return content, nil
+	if !utf8.Valid(content) {
+		return nil, apperror.New(apperror.Invalid, "body_encoding")
+	}
+	return bytes.TrimPrefix(content, []byte(byteOrderMark)), nil
 }
 
 // ParseJSONBody checks content against schema and returns it in canonical form: strings trimmed,
@@ -77,9 +79,6 @@ func ParseJSONBody(content []byte, schema *openapi3.Schema) (*Body, error) {
 func convertReadError(err error) error {
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return &apperror.Error{Kind: apperror.Invalid, Code: "body_too_large", Params: apperror.Params{"Limit": tooLarge.Limit}}
-	}
-	if errors.Is(err, encoding.ErrInvalidUTF8) {
-		return apperror.New(apperror.Invalid, "body_encoding")
 	}
 	return apperror.New(apperror.Invalid, "body_unreadable")
 }
