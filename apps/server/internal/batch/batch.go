@@ -6,7 +6,6 @@ package batch
 import (
 	"context"
 	"crypto/sha256"
-	"encoding/json"
 	"fmt"
 	"slices"
 
@@ -15,6 +14,7 @@ import (
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/recordsapi"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
