@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime/debug"
 
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/config"
@@ -19,6 +20,10 @@ import (
 	"gorm.io/gorm"
 )
 
+// defaultGCPercent applies unless GOGC is set. The live heap is a few megabytes, so Go's default of 100
+// collects many times a second under load. A higher value would take a socket's memory near 20 KB.
+const defaultGCPercent = 250
+
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
@@ -28,6 +33,9 @@ func newServeCommand() *cobra.Command {
 			settings, err := config.Parse(env.ToMap(os.Environ()))
 			if err != nil {
 				return err
+			}
+			if os.Getenv("GOGC") == "" {
+				debug.SetGCPercent(defaultGCPercent)
 			}
 			return runWithDatabase(command.Context(), func(db *gorm.DB) error {
 				return runServer(command.Context(), settings, db, slog.New(slog.NewJSONHandler(command.OutOrStdout(), nil)))
