@@ -59,10 +59,11 @@ export function useReadingForm(meter: Meter): ReadingForm {
     const reading = await upload.sendWithFile(file, async (photoId) => {
       const id = await recordAttempt(meter.id, photoId);
       setAttemptId(id);
-      return sendReading({ id, meterId: meter.id, value, photoId });
+      const sentReading = await sendReading({ id, meterId: meter.id, value, photoId });
+      // The member may have reopened the form and edited the draft during the request.
+      if (getDraft(meter.id)?.attempt?.id === id) await discardDraft(meter.id);
+      return sentReading;
     });
-    // The member may have reopened the form and edited the draft during the request.
-    if (getDraft(meter.id)?.attempt?.id === reading.id) await discardDraft(meter.id);
     setResponseId(reading.id);
   });
 

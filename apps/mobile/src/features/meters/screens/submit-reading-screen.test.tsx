@@ -10,6 +10,7 @@ import {
   renderSignedInApp,
   setOnline,
   testSession,
+  waitForSavedCache,
 } from '@test/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
@@ -234,6 +235,25 @@ describe('the draft', () => {
     await waitFor(async () =>
       expect(await AsyncStorage.getItem(draftsKey)).not.toContain('meter-1'),
     );
+  });
+
+  it('keeps a correction that was typed while an earlier request was in flight', async () => {
+    let sendResponse: (() => void) | undefined;
+    mockRoute('post', '/readings', async ({ body }) => {
+      await new Promise<void>((resolve) => (sendResponse = resolve));
+      const reading = buildSentReading(body.id, body.value);
+      mockMeter({ latestReading: reading }, [reading]);
+      return HttpResponse.json(reading, { status: 201 });
+    });
+    await submitValue('1534');
+    await waitFor(() => expect(sendResponse).toBeDefined());
+    await restartApp(FORM_URL);
+    await fillField('New reading', '1543');
+
+    sendResponse!();
+    await waitForSavedCache('"status":"sent"');
+
+    expect(await AsyncStorage.getItem(draftsKey)).toContain('1543');
   });
 
   it('can be discarded on Meters', async () => {
