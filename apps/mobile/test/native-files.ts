@@ -49,4 +49,5 @@ export function mockDocument(name: string, content: string | Uint8Array = '%PDF-
     canceled: false,
     assets: [{ uri, name, mimeType: 'application/pdf', lastModified: 0 }],
   });
+  return uri;
 }

@@ -1,5 +1,9 @@
 import { mockCameraPermission, mockDocument, mockPhoto, pickedPhoto } from '@test/native-files';
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { deleteCachedFiles } from '@/shared/session/account-files';
 
 import { launchPicker, recoverPendingPhoto } from './pickers';
 
@@ -59,6 +63,15 @@ describe('PDFs', () => {
   it.each(['plain text', ''])('refuses the content "%s" under a .pdf name', async (content) => {
     mockDocument('renamed.pdf', content);
     expect(await launchPicker('pdf')).toEqual({ problem: 'notPdf' });
+  });
+
+  (Platform.OS === 'ios' ? it : it.skip)('leaves no copy on iOS after sign-out', async () => {
+    const pickedUri = mockDocument('scan.pdf');
+    const { file } = await launchPicker('pdf');
+
+    await deleteCachedFiles();
+
+    expect([pickedUri, file!.uri].filter((uri) => new File(uri).exists)).toEqual([]);
   });
 
   it('refuses a file one byte over 10 MB', async () => {

@@ -1,5 +1,8 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { moveDocumentToCache } from '@/shared/session/account-files';
 
 import { encodePhoto } from './encode-photo';
 import { getFileSize, readFirstBytes } from './file-content';
@@ -50,9 +53,15 @@ async function convertPhoto({ assets }: ImagePicker.ImagePickerResult): Promise<
 }
 
 async function pickPdf(): Promise<PickerResult> {
-  const { assets } = await DocumentPicker.getDocumentAsync({ type: 'application/pdf' });
+  // iOS already hands over a temporary copy, which a second copy would leave behind at sign-out.
+  const isTemporaryCopy = Platform.OS === 'ios';
+  const { assets } = await DocumentPicker.getDocumentAsync({
+    type: 'application/pdf',
+    copyToCacheDirectory: !isTemporaryCopy,
+  });
   if (!assets?.[0]) return {};
-  const { uri, name } = assets[0];
+  const { uri: pickedUri, name } = assets[0];
+  const uri = isTemporaryCopy ? await moveDocumentToCache(pickedUri) : pickedUri;
   // The picker's type comes from the file's name, and its size can be missing.
   const sizeBytes = await getFileSize(uri);
   if (sizeBytes > MAX_FILE_BYTES) return { problem: 'tooLarge' };
