@@ -6,13 +6,12 @@ import (
 
 	"kalitka/server/internal/apperror"
 	"kalitka/server/internal/associations"
+	"kalitka/server/internal/auth"
 	"kalitka/server/internal/convert"
-	"kalitka/server/internal/database"
 	"kalitka/server/internal/emailaddress"
 	"kalitka/server/internal/i18n"
 	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/principal"
-	"kalitka/server/internal/realtime"
 
 	"github.com/google/uuid"
 )
@@ -20,36 +19,29 @@ import (
 func (s *store) authenticate(_ context.Context, token string) (principal.User, error) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	return s.findPrincipal(token)
-}
-
-func (s *store) findPrincipal(token string) (principal.User, error) {
 	sessionID, err := uuid.Parse(token)
 	user := s.sessions[sessionID]
 	if err != nil || user == nil {
 		return principal.User{}, apperror.ErrUnauthenticated
 	}
-	caller := principal.User{ID: user.id, SessionID: sessionID, EmailConfirmed: user.emailConfirmed}
+	caller := principal.User{ID: user.ID, SessionID: sessionID, EmailConfirmed: user.EmailConfirmed}
 	if member := user.member; member != nil {
-		caller.MemberID, caller.AssociationID, caller.Location = member.id, member.association.ID, member.association.location
+		caller.MemberID, caller.AssociationID, caller.Location = member.ID, member.association.ID, member.association.location
 	}
 	return caller, nil
 }
 
 // addUser links the new user to the register entry with that e-mail, if there is one.
 func (s *store) addUser(email, password string, locale i18n.Locale) *user {
-	added := &user{
-		id: database.NewID(), email: email, password: password, locale: locale,
-		notificationsEnabled: true, creations: map[uuid.UUID]creation{},
-	}
+	added := &user{User: auth.NewUser(email, password, locale, time.Now()), creations: map[uuid.UUID]creation{}}
 	for _, association := range s.associations {
 		for _, member := range association.members {
-			if member.email == email {
+			if *member.Email == email {
 				added.member = member
 			}
 		}
 	}
-	s.usersByEmail[email], s.usersByID[added.id] = added, added
+	s.usersByEmail[email], s.usersByID[added.ID] = added, added
 	return added
 }
 
@@ -61,28 +53,18 @@ func (s *store) startSession(user *user) memberapi.Session {
 
 func (s *store) revokeSession(sessionID uuid.UUID) {
 	delete(s.sessions, sessionID)
-	for socket := range s.sockets {
-		if socket.sessionID == sessionID {
-			s.closeSocket(socket, realtime.CloseUnauthenticated)
-		}
-	}
+	s.hub.CloseSessions([]uuid.UUID{sessionID})
 }
 
 func (u *user) buildAccount() memberapi.Account {
-	account := memberapi.Account{
-		ID: u.id, Email: u.email, EmailConfirmed: u.emailConfirmed, Status: memberapi.AccountStatusApplicant,
-		NotificationsEnabled: u.notificationsEnabled, Locale: memberapi.Locale(u.locale),
-	}
 	if u.member == nil {
-		return account
+		return auth.BuildAccount(u.User, nil)
 	}
 	association := u.member.association
-	account.Status, account.CanVote = memberapi.AccountStatusMember, u.member.canVote
-	account.Association = new(associations.ToAPIAssociation(association.Association, time.Now().In(association.location)))
-	if u.emailConfirmed {
-		account.FullName = &u.member.fullName
-	}
-	return account
+	return auth.BuildAccount(u.User, &auth.Membership{
+		FullName: u.member.FullName, CanVote: u.member.CanVote,
+		Association: associations.ToAPIAssociation(association.Association, time.Now().In(association.location)),
+	})
 }
 
 func (s *store) SignUp(ctx context.Context, request memberapi.SignUpRequestObject) (memberapi.SignUpResponseObject, error) {
@@ -94,8 +76,8 @@ func (s *store) SignUp(ctx context.Context, request memberapi.SignUpRequestObjec
 	if user == nil {
 		user = s.addUser(email, request.Body.Password, i18n.GetLocale(ctx))
 	}
-	if user.password != request.Body.Password {
-		return nil, apperror.NewFieldError("email", "email_taken")
+	if user.PasswordHash != request.Body.Password {
+		return nil, auth.ErrEmailTaken
 	}
 	return memberapi.SignUp201JSONResponse(s.startSession(user)), nil
 }
@@ -106,8 +88,8 @@ func (s *store) SignIn(_ context.Context, request memberapi.SignInRequestObject)
 		return nil, err
 	}
 	user := s.usersByEmail[email]
-	if user == nil || user.password != request.Body.Password {
-		return nil, apperror.New(apperror.Unauthenticated, "invalid_credentials")
+	if user == nil || user.PasswordHash != request.Body.Password {
+		return nil, auth.ErrInvalidCredentials
 	}
 	return memberapi.SignIn200JSONResponse(s.startSession(user)), nil
 }
@@ -133,9 +115,9 @@ func (s *store) GetAccount(ctx context.Context, _ memberapi.GetAccountRequestObj
 
 func (s *store) UpdateAccount(ctx context.Context, request memberapi.UpdateAccountRequestObject) (memberapi.UpdateAccountResponseObject, error) {
 	user := s.getUser(ctx)
-	user.notificationsEnabled = convert.GetOrDefault(request.Body.NotificationsEnabled, user.notificationsEnabled)
+	user.NotificationsEnabled = convert.GetOrDefault(request.Body.NotificationsEnabled, user.NotificationsEnabled)
 	if request.Body.Locale != nil {
-		user.locale = i18n.Locale(*request.Body.Locale)
+		user.Locale = i18n.Locale(*request.Body.Locale)
 	}
 	s.publishChange(user, memberapi.ResourceMe)
 	return memberapi.UpdateAccount200JSONResponse(user.buildAccount()), nil
@@ -143,10 +125,10 @@ func (s *store) UpdateAccount(ctx context.Context, request memberapi.UpdateAccou
 
 func (s *store) DeleteAccount(ctx context.Context, request memberapi.DeleteAccountRequestObject) (memberapi.DeleteAccountResponseObject, error) {
 	user := s.getUser(ctx)
-	if user.password != request.Body.Password {
-		return nil, apperror.NewFieldError("password", "wrong_password")
+	if user.PasswordHash != request.Body.Password {
+		return nil, auth.ErrWrongPassword
 	}
-	delete(s.usersByEmail, user.email)
+	delete(s.usersByEmail, user.Email)
 	for sessionID, sessionUser := range s.sessions {
 		if sessionUser == user {
 			s.revokeSession(sessionID)

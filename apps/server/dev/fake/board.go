@@ -3,19 +3,24 @@ package fake
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"maps"
 	"math/rand/v2"
 	"slices"
 	"strings"
 	"time"
 
+	"kalitka/server/internal/applications"
+	"kalitka/server/internal/billing"
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/convert"
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/i18n"
 	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/principal"
 	"kalitka/server/internal/recordsapi"
+	"kalitka/server/internal/register"
+
+	"github.com/google/uuid"
 )
 
 const boardVoteExternalID = "timer"
@@ -41,25 +46,22 @@ func (s *store) runBoard(ctx context.Context, interval time.Duration) {
 		}
 		s.mutex.Lock()
 		if err := actions[tickCount%len(actions)](s.listConnectedUsers()); err != nil {
-			slog.Error("run board action", "error", err)
+			logger.Error("run board action", "error", err)
 		}
 		s.mutex.Unlock()
 	}
 }
 
 func (s *store) listConnectedUsers() []*user {
-	users := map[*user]bool{}
-	for client := range s.sockets {
-		users[s.sessions[client.sessionID]] = true
-	}
-	return slices.Collect(maps.Keys(users))
+	userIDs := s.hub.SelectConnected(slices.Collect(maps.Keys(s.usersByID)))
+	return convert.MapSlice(userIDs, func(id uuid.UUID) *user { return s.usersByID[id] })
 }
 
 // approveUsers confirms addresses, as the mailed link would, and approves pending applications.
 func (s *store) approveUsers(users []*user) error {
 	for _, user := range users {
-		if !user.emailConfirmed {
-			user.emailConfirmed = true
+		if !user.EmailConfirmed {
+			user.EmailConfirmed = true
 			s.publishChange(user, memberapi.ResourceMe)
 		}
 		for _, application := range user.applications {
@@ -75,13 +77,13 @@ func (s *store) approveUsers(users []*user) error {
 }
 
 // approveApplication gives the user new plots without records, so that no plot gets a second owner.
-func (s *store) approveApplication(user *user, application *memberapi.Application) error {
+func (s *store) approveApplication(user *user, application *applications.UserView) error {
 	association, err := s.findAssociation(application.Association.ID)
 	if err != nil {
 		return fmt.Errorf("find association %s: %w", application.Association.ID, err)
 	}
 	if user.member == nil {
-		user.member = association.addMember(user.email, *application.FullName, true)
+		user.member = association.addMember(register.Member{Record: newRecord(), Email: &user.Email, FullName: *application.FullName, CanVote: true})
 	}
 	for number := range strings.SplitSeq(application.PlotNumbers, ",") {
 		user.member.addPlot(&plot{id: database.NewID(), number: strings.TrimSpace(number), areaM2: "600"})
@@ -89,7 +91,7 @@ func (s *store) approveApplication(user *user, application *memberapi.Applicatio
 	application.Status, application.DecidedAt = memberapi.ApplicationStatusApproved, new(time.Now())
 	s.publishChange(user, memberapi.ResourceMe)
 	s.publishChange(user, memberapi.ResourcePlots)
-	s.publishRecord(user, memberapi.ServerEventTypeApplicationChanged, application.ID, *application)
+	s.publishRecord(user, memberapi.ServerEventTypeApplicationChanged, application.ID, applications.ToMemberApplication(*application))
 	return nil
 }
 
@@ -98,7 +100,7 @@ func (s *store) replyToThreads(users []*user) error {
 	for _, user := range users {
 		for _, thread := range user.threads {
 			if thread.buildView().LastMessage.Author == memberapi.MessageAuthorMember {
-				s.addMessage(user, thread, memberapi.Message{ID: database.NewID(), Author: memberapi.MessageAuthorBoard, Text: boardTexts[user.locale].reply})
+				s.addMessage(user, thread, memberapi.Message{ID: database.NewID(), Author: memberapi.MessageAuthorBoard, Text: boardTexts[user.Locale].reply})
 			}
 		}
 	}
@@ -112,13 +114,12 @@ func (s *store) postAccruals(users []*user) error {
 			continue
 		}
 		plot, today := user.member.plots[0], clock.GetDate(time.Now(), user.member.association.location)
-		plot.accruals = slices.DeleteFunc(plot.accruals, func(breakdown *memberapi.AccrualBreakdown) bool {
-			return breakdown.Accrual.ID == plot.boardAccrualID
-		})
-		accrual := plot.addAccrual(recordsapi.AccrualRecord{
-			Item: boardTexts[user.locale].accrualItem, FormulaText: boardTexts[user.locale].accrualItem, AmountKop: 100_00 * (1 + rand.Int64N(9)),
+		item := boardTexts[user.Locale].accrualItem
+		plot.accruals = slices.DeleteFunc(plot.accruals, func(accrual *billing.Breakdown) bool { return accrual.ID == plot.boardAccrualID })
+		accrual := billing.ToAPIAccrual(plot.addAccrual(recordsapi.AccrualRecord{
+			Item: item, FormulaText: item, AmountKop: 100_00 * (1 + rand.Int64N(9)),
 			Period: convert.ToDate(today), DueDate: convert.ToDate(today.AddDate(0, 0, 14)),
-		}).Accrual
+		}).AccrualBalance)
 		plot.boardAccrualID = accrual.ID
 		s.publishChange(user, memberapi.ResourceAccruals)
 		s.publishRecord(user, memberapi.ServerEventTypeAccrualCreated, accrual.ID, accrual)
@@ -135,14 +136,14 @@ func (s *store) advanceVotes(users []*user) error {
 		}
 		association := user.member.association
 		if changedVotes[association] == nil {
-			changed, err := association.advanceVote(boardTexts[user.locale].voteTitle)
+			changed, err := association.advanceVote(boardTexts[user.Locale].voteTitle)
 			if err != nil {
 				return err
 			}
 			changedVotes[association] = changed
 		}
 		s.publishChange(user, memberapi.ResourceVotes)
-		s.publishRecord(user, memberapi.ServerEventTypeVoteChanged, changedVotes[association].ID, changedVotes[association].buildView(nil))
+		s.publishRecord(user, memberapi.ServerEventTypeVoteChanged, changedVotes[association].ID, changedVotes[association].buildView(principal.User{}))
 	}
 	return nil
 }

@@ -51,6 +51,14 @@ var contract = map[string]func(t *testing.T, baseURL string){
 		user.Send(http.MethodDelete, "/me", apitest.Object{"password": demo.Password}).RequireStatus(http.StatusNoContent)
 		user.Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
 	},
+	"SearchOfPunctuationIsRefused": func(t *testing.T, baseURL string) {
+		assert.Contains(t, signIn(t, baseURL, "pavel").Get("/associations?q=--").RequireFieldErrors(), "q")
+	},
+	"MemberCannotApplyToJoin": func(t *testing.T, baseURL string) {
+		oleg := signIn(t, baseURL, "oleg")
+		request := apitest.Object{"kind": "join", "associationId": oleg.GetAccount().Association.ID, "fullName": "Oleg", "plotNumbers": "3", "phone": "+79001234567"}
+		oleg.Post("/applications", request).RequireError(http.StatusUnprocessableEntity, "already_member")
+	},
 	"SecondJoinApplicationIsRefused": func(t *testing.T, baseURL string) {
 		user := signUp(t, baseURL, "applicant@example.com")
 		association := apitest.Decode[memberapi.AssociationSummaryList](user.Get("/associations?q=silver")).Items[0]

@@ -3,12 +3,11 @@ package fake
 import (
 	"context"
 	"slices"
-	"strings"
 	"time"
 
-	"kalitka/server/internal/apperror"
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/convert"
+	"kalitka/server/internal/files"
 	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/meters"
 
@@ -34,53 +33,13 @@ func (m *member) findMeter(id uuid.UUID) (*meter, error) {
 	return findItem(m.listMeters(), func(candidate *meter) bool { return candidate.ID == id })
 }
 
-func (m *meter) findLastAccepted() *meters.Reading {
-	for _, reading := range slices.Backward(m.readings) {
-		if reading.Status == memberapi.ReadingStatusAccepted {
-			return &reading
-		}
-	}
-	return nil
-}
-
-// buildHistory is the counterpart of the reading_history view. It returns the newest reading first.
-func (m *meter) buildHistory() []memberapi.Reading {
-	var previous *decimal.Decimal
-	history := convert.MapSlice(m.readings, func(reading meters.Reading) memberapi.Reading {
-		entry := memberapi.Reading{
-			ID: reading.ID, MeterID: m.ID, Value: reading.Value.String(), Date: convert.ToDate(reading.Date),
-			Status: reading.Status, PhotoID: reading.PhotoID, Reason: reading.Reason, SubmittedAt: reading.SubmittedAt,
-		}
-		if previous != nil && reading.Status != memberapi.ReadingStatusRejected && !reading.Value.LessThan(*previous) {
-			entry.Consumption = new(reading.Value.Sub(*previous).String())
-		}
-		if reading.Status == memberapi.ReadingStatusAccepted {
-			previous = &reading.Value
-		}
-		return entry
-	})
-	slices.Reverse(history)
-	return history
-}
-
-func (m *meter) buildSummary() memberapi.Meter {
-	summary := memberapi.Meter{ID: m.ID, PlotID: m.PlotID, Type: m.Type, Serial: m.Serial, Archived: m.Archived}
-	for _, entry := range slices.Backward(m.buildHistory()) {
-		summary.LatestReading = &entry
-		if entry.Status == memberapi.ReadingStatusAccepted {
-			summary.LastAcceptedReading = &entry
-		}
-	}
-	return summary
-}
-
 func (s *store) ListMeters(ctx context.Context, _ memberapi.ListMetersRequestObject) (memberapi.ListMetersResponseObject, error) {
 	active, archived := []memberapi.Meter{}, []memberapi.Meter{}
 	for _, meter := range s.getUser(ctx).member.listMeters() {
-		if meter.Archived {
-			archived = append(archived, meter.buildSummary())
+		if summary, _ := buildReadingHistory(meter); meter.Archived {
+			archived = append(archived, meters.ToAPIMeter(summary))
 		} else {
-			active = append(active, meter.buildSummary())
+			active = append(active, meters.ToAPIMeter(summary))
 		}
 	}
 	return memberapi.ListMeters200JSONResponse{Items: append(active, archived...)}, nil
@@ -91,7 +50,8 @@ func (s *store) ListReadings(ctx context.Context, request memberapi.ListReadings
 	if err != nil {
 		return nil, err
 	}
-	items, nextCursor, err := selectPage(meter.buildHistory(), request.Params.Cursor, request.Params.Limit)
+	_, history := buildReadingHistory(meter)
+	items, nextCursor, err := selectPage(convert.MapSlice(history, meters.ToAPIReading), request.Params.Cursor, request.Params.Limit)
 	return memberapi.ListReadings200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
@@ -112,25 +72,32 @@ func (s *store) addReading(user *user, id uuid.UUID, request memberapi.ReadingRe
 	if err != nil {
 		return memberapi.Reading{}, err
 	}
-	now := time.Now()
-	today := clock.GetDate(now, user.member.association.location)
-	if err := meters.CheckSubmission(meter.Meter, meter.findLastAccepted(), value, today); err != nil {
+	var lastAccepted *meters.Reading
+	if summary, _ := buildReadingHistory(meter); summary.LastAccepted != nil {
+		lastAccepted = &summary.LastAccepted.Reading
+	}
+	reading := meter.buildReading(id, value, time.Now(), user.member.association.location)
+	if err := meters.CheckSubmission(meter.Meter, lastAccepted, value, reading.Date); err != nil {
 		return memberapi.Reading{}, err
 	}
-	photo, err := s.findAttachment(user, request.PhotoID, "photoId")
+	photo, err := s.findUpload(user, request.PhotoID, "photoId")
+	if photo != nil {
+		reading.PhotoID, err = &photo.ID, files.CheckPhoto(*photo)
+	}
 	if err != nil {
 		return memberapi.Reading{}, err
 	}
-	if photo != nil && !strings.HasPrefix(string(photo.ContentType), "image/") {
-		return memberapi.Reading{}, apperror.NewFieldError("photoId", "photo_not_image")
-	}
 	meter.readings = slices.DeleteFunc(meter.readings, func(earlier meters.Reading) bool {
-		return earlier.Status == memberapi.ReadingStatusSent && earlier.Date.Equal(today)
+		return earlier.Status == memberapi.ReadingStatusSent && earlier.Date.Equal(reading.Date)
 	})
-	meter.readings = append(meter.readings, meters.Reading{
-		ID: id, PhotoID: request.PhotoID,
-		Measurement: meters.Measurement{Value: value, Date: today, Status: memberapi.ReadingStatusSent, SubmittedAt: now},
-	})
+	meter.readings = append(meter.readings, reading)
 	s.publishChange(user, memberapi.ResourceMeters)
-	return meter.buildHistory()[0], nil
+	summary, _ := buildReadingHistory(meter)
+	return meters.ToAPIReading(*summary.Latest), nil
+}
+
+func (m *meter) buildReading(id uuid.UUID, value decimal.Decimal, submittedAt time.Time, location *time.Location) meters.Reading {
+	return meters.Reading{ID: id, Measurement: meters.Measurement{
+		MeterID: m.ID, Value: value, Date: clock.GetDate(submittedAt, location), Status: memberapi.ReadingStatusSent, SubmittedAt: submittedAt,
+	}}
 }

@@ -6,15 +6,15 @@ import (
 
 	"kalitka/server/dev/demo"
 	"kalitka/server/internal/associations"
-	"kalitka/server/internal/batch"
+	"kalitka/server/internal/billing"
 	"kalitka/server/internal/clock"
 	"kalitka/server/internal/convert"
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/meters"
+	"kalitka/server/internal/news"
 	"kalitka/server/internal/recordsapi"
-
-	"github.com/google/uuid"
+	"kalitka/server/internal/register"
 )
 
 // seeder adds one demo association to a store. Its maps are keyed by external ID.
@@ -27,10 +27,7 @@ type seeder struct {
 }
 
 func buildStore(now time.Time) (*store, error) {
-	built := &store{
-		usersByEmail: map[string]*user{}, usersByID: map[uuid.UUID]*user{}, sessions: map[uuid.UUID]*user{},
-		uploads: map[uuid.UUID]upload{}, sockets: map[*socket]struct{}{},
-	}
+	built := newStore()
 	for _, records := range demo.BuildAssociations(now) {
 		seeder := &seeder{store: built, plots: map[string]*plot{}, meters: map[string]*meter{}, votes: map[string]*vote{}}
 		if err := seeder.addAssociation(records); err != nil {
@@ -41,32 +38,18 @@ func buildStore(now time.Time) (*store, error) {
 }
 
 func (s *seeder) addAssociation(records demo.Association) error {
-	details := records.Details
-	location, err := clock.LoadLocation(details.TimeZone)
+	location, err := clock.LoadLocation(records.Details.TimeZone)
 	if err != nil {
 		return err
 	}
 	s.association = &association{location: location, Association: associations.Association{
-		ID: records.GetID(), AboutUpdatedAt: records.AboutUpdatedAt,
-		Details: associations.Details{
-			Name: details.Name, Region: details.Region, TimeZone: details.TimeZone, AboutText: details.AboutText, Phone: details.Phone,
-			PaymentsCutoffDate: convert.FromOptionalDate(details.PaymentsCutoffDate),
-			BankDetails: associations.BankDetails{
-				INN: details.Inn, PayeeName: details.PayeeName, Account: details.Account,
-				BIC: details.Bic, BankName: details.BankName, CorrAccount: details.CorrAccount,
-			},
-		},
+		ID: records.GetID(), Details: associations.BuildDetails(records.Details), AboutUpdatedAt: records.AboutUpdatedAt,
 	}}
 	s.store.associations = append(s.store.associations, s.association)
 	s.addRegister(records)
 	s.addLedger(records)
 	s.addMeters(records)
-	s.association.news = convert.MapSlice(records.News, func(item recordsapi.NewsItemRecord) memberapi.NewsItem {
-		return memberapi.NewsItem{
-			ID: database.NewID(), Type: memberapi.NewsType(item.Type), Title: item.Title, Body: item.Body,
-			EventAt: item.EventAt, Place: item.Place, PublishedAt: item.PublishedAt,
-		}
-	})
+	s.association.news = convert.MapSlice(records.News, func(item recordsapi.NewsItemRecord) news.Item { return news.BuildItem(newRecord(), item) })
 	for _, record := range records.Votes {
 		if s.votes[record.ExternalID], err = s.association.addVote(record); err != nil {
 			return fmt.Errorf("add vote %q: %w", record.ExternalID, err)
@@ -85,7 +68,9 @@ func (s *seeder) addRegister(records demo.Association) {
 		s.plots[record.ExternalID] = &plot{id: database.NewID(), number: record.Number, areaM2: record.AreaM2}
 	}
 	for _, record := range records.Members {
-		member := s.association.addMember(*record.Email, record.FullName, convert.GetOrDefault(record.CanVote, true))
+		member := s.association.addMember(register.Member{
+			Record: newRecord(), Email: record.Email, FullName: record.FullName, CanVote: convert.GetOrDefault(record.CanVote, true),
+		})
 		for _, externalID := range record.PlotExternalIds {
 			member.addPlot(s.plots[externalID])
 		}
@@ -99,7 +84,7 @@ func (s *seeder) addRegister(records demo.Association) {
 }
 
 func (s *seeder) addLedger(records demo.Association) {
-	accruals := map[string]*memberapi.AccrualBreakdown{}
+	accruals := map[string]*billing.Breakdown{}
 	for _, record := range records.Accruals {
 		accruals[record.ExternalID] = s.plots[record.PlotExternalID].addAccrual(record)
 	}
@@ -112,7 +97,7 @@ func (s *seeder) addLedger(records demo.Association) {
 			breakdown.Allocations = append(breakdown.Allocations, memberapi.Allocation{
 				PaymentID: payment.ID, Date: payment.Date, Source: payment.Source, AmountKop: allocation.AmountKop,
 			})
-			updateBalance(breakdown)
+			updateAccrualBalance(breakdown)
 		}
 	}
 }
@@ -121,7 +106,7 @@ func (s *seeder) addMeters(records demo.Association) {
 	for _, record := range records.Meters {
 		plot := s.plots[record.PlotExternalID]
 		added := &meter{Meter: meters.Meter{
-			Record: batch.Record{ID: database.NewID()}, PlotID: plot.id, Type: memberapi.MeterType(record.Type),
+			Record: newRecord(), PlotID: plot.id, Type: memberapi.MeterType(record.Type),
 			Serial: record.Serial, Archived: convert.GetOrDefault(record.Archived, false),
 		}}
 		plot.meters, s.meters[record.ExternalID] = append(plot.meters, added), added
@@ -129,7 +114,7 @@ func (s *seeder) addMeters(records demo.Association) {
 	for _, record := range records.Readings {
 		meter := s.meters[record.MeterExternalID]
 		meter.readings = append(meter.readings, meters.Reading{ID: database.NewID(), Measurement: meters.Measurement{
-			Value: convert.MustParseDecimal(record.Value), Date: record.Date.Time, Status: memberapi.ReadingStatusAccepted, SubmittedAt: time.Now(),
+			MeterID: meter.ID, Value: convert.MustParseDecimal(record.Value), Date: record.Date.Time, Status: memberapi.ReadingStatusAccepted, SubmittedAt: time.Now(),
 		}})
 	}
 }

@@ -4,19 +4,17 @@ import (
 	"net/http"
 
 	"kalitka/server/dev/demo"
-	"kalitka/server/internal/applications"
-	"kalitka/server/internal/clock"
 	"kalitka/server/internal/convert"
 	"kalitka/server/internal/database"
+	"kalitka/server/internal/files"
 	"kalitka/server/internal/memberapi"
-	"kalitka/server/internal/meters"
 	"kalitka/server/internal/principal"
 	"kalitka/server/internal/votes"
 )
 
 func (s *seeder) addAccount(account demo.Account) error {
 	user := s.store.addUser(account.Email, demo.Password, account.Locale)
-	user.emailConfirmed = true
+	user.EmailConfirmed = true
 	for _, submission := range account.Submissions {
 		if err := s.addSubmission(user, submission); err != nil {
 			return err
@@ -33,18 +31,13 @@ func (s *seeder) addAccount(account demo.Account) error {
 	}
 	request := *account.Application
 	request.AssociationID = &s.association.ID
-	content, err := applications.ParseContent(principal.User{ID: user.id}, request)
-	if err == nil {
-		_, err = s.store.addApplication(user, database.NewID(), content)
-	}
+	_, err := s.store.addApplication(principal.User{ID: user.ID}, database.NewID(), request)
 	return err
 }
 
 func (s *seeder) addSubmission(user *user, submission demo.Submission) error {
-	reading := meters.Reading{ID: database.NewID(), Measurement: meters.Measurement{
-		Value: convert.MustParseDecimal(submission.Value), Status: memberapi.ReadingStatusSent,
-		Date: clock.GetDate(submission.SubmittedAt, s.association.location), SubmittedAt: submission.SubmittedAt,
-	}}
+	meter := s.meters[submission.MeterExternalID]
+	reading := meter.buildReading(database.NewID(), convert.MustParseDecimal(submission.Value), submission.SubmittedAt, s.association.location)
 	if decision := submission.Decision; decision != nil {
 		reading.Status, reading.Reason = memberapi.ReadingStatus(decision.Status), decision.Reason
 	}
@@ -55,7 +48,6 @@ func (s *seeder) addSubmission(user *user, submission demo.Submission) error {
 		}
 		reading.PhotoID = &s.addFile(user, photo).ID
 	}
-	meter := s.meters[submission.MeterExternalID]
 	meter.readings = append(meter.readings, reading)
 	return nil
 }
@@ -66,7 +58,7 @@ func (s *seeder) addBallot(user *user, record demo.Ballot) {
 	for index, choice := range record.Choices {
 		ballot.Answers = append(ballot.Answers, memberapi.BallotAnswer{QuestionID: vote.Questions[index].ID, Choice: choice})
 	}
-	vote.ballots[user.member] = ballot
+	vote.ballots[user.member.ID] = &ballot
 }
 
 func (s *seeder) addThread(user *user, record demo.Thread) {
@@ -85,5 +77,6 @@ func (s *seeder) addThread(user *user, record demo.Thread) {
 }
 
 func (s *seeder) addFile(user *user, file demo.File) *memberapi.Upload {
-	return new(s.store.addUpload(user, file.Name, http.DetectContentType(file.Content), file.Content))
+	upload := files.Upload{Name: file.Name, ContentType: http.DetectContentType(file.Content), SizeBytes: int64(len(file.Content))}
+	return new(s.store.addUpload(user, upload, file.Content))
 }

@@ -1,7 +1,7 @@
 // Package fake serves the member API from memory, starting from the demo records.
 //
-// The router, validation, messages and pure rule functions are the real server's. Only what that
-// server does in SQL is written here, and contract_test.go holds the two to the same behaviour.
+// The router, validation, sockets, conversions and rule functions are the real server's. This package
+// replaces only PostgreSQL, and contract_test.go holds the two servers to the same behaviour.
 package fake
 
 import (
@@ -16,11 +16,13 @@ import (
 
 	"kalitka/server/internal/apperror"
 	"kalitka/server/internal/principal"
+	"kalitka/server/internal/realtime"
 	"kalitka/server/internal/server"
 
-	"github.com/gorilla/websocket"
 	"github.com/labstack/echo/v5"
 )
+
+var logger = slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 
 // Options configures a Server.
 type Options struct {
@@ -35,7 +37,7 @@ type Server struct {
 	URL        string
 	httpServer *httptest.Server
 	stopBoard  context.CancelFunc
-	store      *store
+	hub        *realtime.Hub
 }
 
 // Start serves the demo records until Close.
@@ -45,7 +47,7 @@ func Start(options Options) (*Server, error) {
 		return nil, err
 	}
 	router := server.NewRouter(server.RouterOptions{
-		Logger:           slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Logger:           logger,
 		CORSOrigins:      []string{"*"},
 		AuthenticateUser: store.authenticate,
 		MemberHandlers:   store,
@@ -55,7 +57,7 @@ func Start(options Options) (*Server, error) {
 		},
 	})
 	router.Use(addHost, store.lockRequests)
-	router.GET("/ws", store.serveSocket)
+	router.GET("/ws", store.hub.ServeSocket)
 	router.GET(fileRoute, store.serveFile)
 
 	httpServer := httptest.NewUnstartedServer(router)
@@ -65,10 +67,11 @@ func Start(options Options) (*Server, error) {
 		}
 		httpServer.Listener = options.Listener
 	}
+	store.hub.Open()
 	httpServer.Start()
 	ctx, stopBoard := context.WithCancel(context.Background())
 	go store.runBoard(ctx, options.EventInterval)
-	return &Server{URL: httpServer.URL, httpServer: httpServer, stopBoard: stopBoard, store: store}, nil
+	return &Server{URL: httpServer.URL, httpServer: httpServer, stopBoard: stopBoard, hub: store.hub}, nil
 }
 
 // Close stops the board and ends every connection.
@@ -76,11 +79,7 @@ func (s *Server) Close() {
 	s.stopBoard()
 	s.httpServer.CloseClientConnections()
 	s.httpServer.Close()
-	s.store.mutex.Lock()
-	defer s.store.mutex.Unlock()
-	for socket := range s.store.sockets {
-		s.store.closeSocket(socket, websocket.CloseServiceRestart)
-	}
+	s.hub.Close()
 }
 
 // streamingRoutes last as long as the client's network needs, so their handlers lock for themselves.

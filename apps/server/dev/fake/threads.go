@@ -5,9 +5,9 @@ import (
 	"slices"
 	"time"
 
-	"kalitka/server/internal/apperror"
 	"kalitka/server/internal/convert"
 	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/messages"
 
 	"github.com/google/uuid"
 )
@@ -63,7 +63,7 @@ func (s *store) GetThread(ctx context.Context, request memberapi.GetThreadReques
 
 func (s *store) CreateThread(ctx context.Context, request memberapi.CreateThreadRequestObject) (memberapi.CreateThreadResponseObject, error) {
 	user, body := s.getUser(ctx), *request.Body
-	attachment, err := s.findAttachment(user, body.AttachmentID, "attachmentId")
+	attachment, err := s.findAttachment(user, body.AttachmentID)
 	if err != nil {
 		return nil, err
 	}
@@ -87,7 +87,7 @@ func (s *store) MarkThreadRead(ctx context.Context, request memberapi.MarkThread
 	lastID := convert.GetOrDefault(request.Body.LastMessageID, before.LastMessage.ID)
 	lastIndex := slices.IndexFunc(thread.messages, func(message memberapi.Message) bool { return message.ID == lastID })
 	if lastIndex < 0 {
-		return nil, apperror.NewFieldError("lastMessageId", "message_not_in_thread")
+		return nil, messages.ErrMessageNotInThread
 	}
 	thread.readCount = max(thread.readCount, lastIndex+1)
 	if thread.buildView().UnreadCount != before.UnreadCount {
@@ -101,27 +101,27 @@ func (s *store) ListMessages(ctx context.Context, request memberapi.ListMessages
 	if err != nil {
 		return nil, err
 	}
-	messages := sortNewestFirst(thread.messages, func(message memberapi.Message) time.Time { return message.CreatedAt })
-	items, nextCursor, err := selectPage(messages, request.Params.Cursor, request.Params.Limit)
+	sorted := sortNewestFirst(thread.messages, func(message memberapi.Message) time.Time { return message.CreatedAt })
+	items, nextCursor, err := selectPage(sorted, request.Params.Cursor, request.Params.Limit)
 	return memberapi.ListMessages200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (s *store) CreateMessage(ctx context.Context, request memberapi.CreateMessageRequestObject) (memberapi.CreateMessageResponseObject, error) {
 	user, body := s.getUser(ctx), *request.Body
-	if body.Text == nil && body.AttachmentID == nil {
-		return nil, apperror.NewFieldError("text", "message_empty")
+	text := convert.GetOrDefault(body.Text, "")
+	if err := messages.CheckDraft(messages.Draft{Text: text, AttachmentID: body.AttachmentID}); err != nil {
+		return nil, err
 	}
 	thread, err := user.findThread(body.ThreadID)
 	if err != nil {
 		return nil, err
 	}
-	attachment, err := s.findAttachment(user, body.AttachmentID, "attachmentId")
+	attachment, err := s.findAttachment(user, body.AttachmentID)
 	if err != nil {
 		return nil, err
 	}
 	message, err := createOnce(user, body.ID, body, func(id uuid.UUID) (memberapi.Message, error) {
-		draft := memberapi.Message{ID: id, Author: memberapi.MessageAuthorMember, Text: convert.GetOrDefault(body.Text, ""), Attachment: attachment}
-		return s.addMessage(user, thread, draft), nil
+		return s.addMessage(user, thread, memberapi.Message{ID: id, Author: memberapi.MessageAuthorMember, Text: text, Attachment: attachment}), nil
 	})
 	return memberapi.CreateMessage201JSONResponse(message), err
 }

@@ -1,6 +1,7 @@
 package fake
 
 import (
+	"bytes"
 	"context"
 	"fmt"
 	"net/http"
@@ -19,9 +20,9 @@ const fileRoute = "/files/:id/:name"
 
 // upload has one reader, because no demo plot has co-owners.
 type upload struct {
-	memberapi.Upload
-	readerEmail string
-	content     []byte
+	files.Upload
+	readerID uuid.UUID
+	content  []byte
 }
 
 type hostKey struct{}
@@ -35,38 +36,45 @@ func addHost(next echo.HandlerFunc) echo.HandlerFunc {
 	}
 }
 
-func (s *store) addUpload(reader *user, name, contentType string, content []byte) memberapi.Upload {
-	added := files.Upload{ID: database.NewID(), Name: name, ContentType: contentType, SizeBytes: int64(len(content))}.ToMemberAPI()
-	s.uploads[added.ID] = upload{Upload: added, readerEmail: reader.email, content: content}
-	return added
+func (s *store) addUpload(reader *user, file files.Upload, content []byte) memberapi.Upload {
+	file.ID = database.NewID()
+	s.uploads[file.ID] = upload{Upload: file, readerID: reader.ID, content: content}
+	return file.ToMemberAPI()
 }
 
-// findAttachment returns nil for a nil id. Its error names field.
-func (s *store) findAttachment(user *user, id *uuid.UUID, field string) (*memberapi.Upload, error) {
+// findUpload returns nil for a nil id. Its error names field.
+func (s *store) findUpload(user *user, id *uuid.UUID, field string) (*files.Upload, error) {
 	if id == nil {
 		return nil, nil
 	}
-	if upload := s.uploads[*id]; upload.readerEmail == user.email {
+	if upload := s.uploads[*id]; upload.readerID == user.ID {
 		return &upload.Upload, nil
 	}
-	notFound := apperror.NewFieldError(field, "upload_not_found")
-	notFound.Kind = apperror.NotFound
-	return nil, notFound
+	return nil, files.NewNotFoundError(field)
+}
+
+func (s *store) findAttachment(user *user, id *uuid.UUID) (*memberapi.Upload, error) {
+	file, err := s.findUpload(user, id, "attachmentId")
+	if file == nil {
+		return nil, err
+	}
+	return new(file.ToMemberAPI()), nil
 }
 
 func (s *store) CreateUpload(ctx context.Context, request memberapi.CreateUploadRequestObject) (memberapi.CreateUploadResponseObject, error) {
-	parsed, content, err := files.ParseUpload(request.Body)
+	var content bytes.Buffer
+	file, err := files.ReceiveFile(request.Body, &content)
 	if err != nil {
 		return nil, err
 	}
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	return memberapi.CreateUpload201JSONResponse(s.addUpload(s.getUser(ctx), parsed.Name, parsed.ContentType, content)), nil
+	return memberapi.CreateUpload201JSONResponse(s.addUpload(s.getUser(ctx), file, content.Bytes())), nil
 }
 
 func (s *store) GetUploadURL(ctx context.Context, request memberapi.GetUploadURLRequestObject) (memberapi.GetUploadURLResponseObject, error) {
 	upload := s.uploads[request.ID]
-	if upload.readerEmail != s.getUser(ctx).email {
+	if upload.readerID != s.getUser(ctx).ID {
 		return nil, apperror.ErrNotFound
 	}
 	return memberapi.GetUploadURL200JSONResponse{URL: fmt.Sprintf("http://%s/files/%s/%s", ctx.Value(hostKey{}), upload.ID, url.PathEscape(upload.Name))}, nil
@@ -80,5 +88,5 @@ func (s *store) serveFile(c *echo.Context) error {
 	if err != nil || !isStored {
 		return apperror.ErrNotFound
 	}
-	return c.Blob(http.StatusOK, string(upload.ContentType), upload.content)
+	return c.Blob(http.StatusOK, upload.ContentType, upload.content)
 }

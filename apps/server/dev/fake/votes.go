@@ -11,21 +11,23 @@ import (
 	"kalitka/server/internal/convert"
 	"kalitka/server/internal/database"
 	"kalitka/server/internal/memberapi"
+	"kalitka/server/internal/principal"
 	"kalitka/server/internal/recordsapi"
 	"kalitka/server/internal/votes"
 
 	"github.com/google/uuid"
 )
 
+// vote holds its ballots by member ID.
 type vote struct {
 	votes.Vote
-	ballots map[*member]votes.Ballot
+	ballots map[uuid.UUID]*votes.Ballot
 }
 
 func (a *association) addVote(record recordsapi.VoteRecord) (*vote, error) {
 	var violations apperror.Violations
 	change := votes.Change{Item: record, Record: batch.Record{ID: database.NewID(), ExternalID: record.ExternalID}}
-	added := &vote{Vote: votes.ReviseVote(votes.Vote{}, change, time.Now(), &violations), ballots: map[*member]votes.Ballot{}}
+	added := &vote{Vote: votes.ReviseVote(votes.Vote{}, change, time.Now(), &violations), ballots: map[uuid.UUID]*votes.Ballot{}}
 	a.votes = append(a.votes, added)
 	return added, violations.Err()
 }
@@ -34,15 +36,14 @@ func (a *association) findVote(id uuid.UUID) (*vote, error) {
 	return findItem(a.votes, func(candidate *vote) bool { return candidate.ID == id })
 }
 
-// buildView closes and counts the vote if it has ended. With a nil viewer, the view has no ballot.
-func (v *vote) buildView(viewer *user) memberapi.Vote {
+// buildView closes and counts the vote if it has ended. A zero viewer gets the view that has no ballot.
+func (v *vote) buildView(viewer principal.User) memberapi.Vote {
 	if v.HasEnded(time.Now()) {
-		v.Status, v.Tally = recordsapi.VoteStatusClosed, new(votes.CountBallots(slices.Collect(maps.Values(v.ballots))))
+		ballots := convert.MapSlice(slices.Collect(maps.Values(v.ballots)), func(ballot *votes.Ballot) votes.Ballot { return *ballot })
+		v.Status, v.Tally = recordsapi.VoteStatusClosed, new(votes.CountBallots(ballots))
 	}
-	if viewer != nil && viewer.emailConfirmed {
-		if ballot, hasVoted := v.ballots[viewer.member]; hasVoted {
-			return votes.ToAPIVote(v.Vote, &ballot)
-		}
+	if votes.CanReadOwnBallots(viewer) {
+		return votes.ToAPIVote(v.Vote, v.ballots[viewer.MemberID])
 	}
 	return votes.ToAPIVote(v.Vote, nil)
 }
@@ -51,7 +52,7 @@ func (s *store) ListVotes(ctx context.Context, request memberapi.ListVotesReques
 	user, status := s.getUser(ctx), request.Params.Status
 	var views []memberapi.Vote
 	for _, vote := range user.member.association.votes {
-		if view := vote.buildView(user); status == nil || view.Status == *status {
+		if view := vote.buildView(principal.GetUser(ctx)); status == nil || view.Status == *status {
 			views = append(views, view)
 		}
 	}
@@ -61,12 +62,11 @@ func (s *store) ListVotes(ctx context.Context, request memberapi.ListVotesReques
 }
 
 func (s *store) GetVote(ctx context.Context, request memberapi.GetVoteRequestObject) (memberapi.GetVoteResponseObject, error) {
-	user := s.getUser(ctx)
-	vote, err := user.member.association.findVote(request.ID)
+	vote, err := s.getUser(ctx).member.association.findVote(request.ID)
 	if err != nil {
 		return nil, err
 	}
-	return memberapi.GetVote200JSONResponse(vote.buildView(user)), nil
+	return memberapi.GetVote200JSONResponse(vote.buildView(principal.GetUser(ctx))), nil
 }
 
 func (s *store) CastBallot(ctx context.Context, request memberapi.CastBallotRequestObject) (memberapi.CastBallotResponseObject, error) {
@@ -75,24 +75,12 @@ func (s *store) CastBallot(ctx context.Context, request memberapi.CastBallotRequ
 	if err != nil {
 		return nil, err
 	}
-	if !user.emailConfirmed {
-		return nil, votes.ErrEmailUnconfirmed
-	}
-	if first, hasVoted := vote.ballots[user.member]; hasVoted {
-		return memberapi.CastBallot201JSONResponse(votes.ToAPIBallot(first)), votes.CheckRepeat(vote.Vote, first, *request.Body)
-	}
-	if !user.member.canVote {
-		return nil, votes.ErrNoVotingRight
-	}
-	if err := votes.CheckVotingPeriod(vote.Vote, time.Now()); err != nil {
-		return nil, err
-	}
-	answers, err := votes.OrderAnswers(vote.Questions, request.Body.Answers)
+	voter := votes.Voter{Member: user.member.Member, EmailConfirmed: user.EmailConfirmed, FirstBallot: vote.ballots[user.member.ID]}
+	ballot, err := votes.DecideBallot(vote.Vote, voter, *request.Body, time.Now())
 	if err != nil {
 		return nil, err
 	}
-	ballot := votes.Ballot{ID: convert.GetOrDefault(request.Body.ID, database.NewID()), VoteID: vote.ID, Answers: answers, CastAt: time.Now()}
-	vote.ballots[user.member] = ballot
+	vote.ballots[user.member.ID] = &ballot
 	s.publishChange(user, memberapi.ResourceVotes)
 	return memberapi.CastBallot201JSONResponse(votes.ToAPIBallot(ballot)), nil
 }

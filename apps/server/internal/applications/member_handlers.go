@@ -19,13 +19,13 @@ func (h MemberHandlers) ListApplications(ctx context.Context, request memberapi.
 		return nil, err
 	}
 	page, err := h.Service.ListForUser(ctx, principal.GetUser(ctx).ID, pageRequest)
-	return memberapi.ListApplications200JSONResponse{Items: convert.MapSlice(page.Rows, toMemberApplication), NextCursor: page.NextCursor}, err
+	return memberapi.ListApplications200JSONResponse{Items: convert.MapSlice(page.Rows, ToMemberApplication), NextCursor: page.NextCursor}, err
 }
 
 // CreateApplication handles POST /applications.
 func (h MemberHandlers) CreateApplication(ctx context.Context, request memberapi.CreateApplicationRequestObject) (memberapi.CreateApplicationResponseObject, error) {
 	view, err := h.Service.Submit(ctx, principal.GetUser(ctx), *request.Body)
-	return memberapi.CreateApplication201JSONResponse(toMemberApplication(view)), err
+	return memberapi.CreateApplication201JSONResponse(ToMemberApplication(view)), err
 }
 
 // WithdrawApplication handles DELETE /applications/{id}.
@@ -33,7 +33,8 @@ func (h MemberHandlers) WithdrawApplication(ctx context.Context, request membera
 	return memberapi.WithdrawApplication204Response{}, h.Service.Withdraw(ctx, principal.GetUser(ctx).ID, request.ID)
 }
 
-func toMemberApplication(view UserView) memberapi.Application {
+// ToMemberApplication converts an application for its author.
+func ToMemberApplication(view UserView) memberapi.Application {
 	return memberapi.Application{
 		ID: view.ID, Kind: view.Kind, Association: view.Association, Status: view.Status, Reason: view.Reason,
 		FullName: view.FullName, PlotNumbers: view.PlotNumbers, Phone: view.Phone, Comment: view.Comment,

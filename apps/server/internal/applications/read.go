@@ -42,7 +42,7 @@ func (s *Service) ListForBoard(
 // LoadEventRecord returns the record of an application.changed event.
 func (s *Service) LoadEventRecord(ctx context.Context, applicationID uuid.UUID) (any, error) {
 	view, err := loadUserView(s.db.WithContext(ctx), applicationID)
-	return toMemberApplication(view), err
+	return ToMemberApplication(view), err
 }
 
 func loadUserView(tx *gorm.DB, applicationID uuid.UUID) (UserView, error) {

@@ -2,6 +2,7 @@ package applications
 
 import (
 	"strings"
+	"time"
 	"unicode"
 
 	"kalitka/server/internal/apperror"
@@ -9,11 +10,15 @@ import (
 	"kalitka/server/internal/principal"
 	"kalitka/server/internal/recordsapi"
 
+	"github.com/google/uuid"
 	"github.com/nyaruka/phonenumbers"
 )
 
 // defaultPhoneRegion applies to a number without a country code.
 const defaultPhoneRegion = "RU"
+
+// ErrAssociationUnknown refuses an application to an association that does not exist.
+var ErrAssociationUnknown = apperror.NewFieldError("associationId", "association_unknown")
 
 // NormalizePhone returns a phone number, as a person types it, in E.164 form, and reports whether it is valid.
 func NormalizePhone(text string) (string, bool) {
@@ -59,6 +64,39 @@ func ParseContent(user principal.User, request memberapi.ApplicationRequest) (Co
 		violations.Add("phone", "field_phone", nil)
 	}
 	return content, violations.Err()
+}
+
+// NewApplication returns a pending application.
+func NewApplication(id uuid.UUID, content Content, now time.Time) Application {
+	return Application{ID: id, Content: content, Decision: Decision{Status: memberapi.ApplicationStatusPending}, CreatedAt: now}
+}
+
+// CheckCanApply refuses a member's application to join, and a duplicate of a pending one among the user's earlier applications.
+func CheckCanApply(user principal.User, content Content, earlier []Application) error {
+	isJoin := content.Kind == memberapi.ApplicationKindJoin
+	if isJoin && user.IsMember() {
+		return apperror.New(apperror.Invalid, "already_member")
+	}
+	for _, other := range earlier {
+		if other.Status != memberapi.ApplicationStatusPending || other.Kind != content.Kind {
+			continue
+		}
+		if isJoin {
+			return apperror.New(apperror.Invalid, "application_pending")
+		}
+		if other.AssociationID == content.AssociationID && other.PlotNumbers == content.PlotNumbers {
+			return apperror.NewFieldError("plotNumbers", "plot_application_pending")
+		}
+	}
+	return nil
+}
+
+// CheckWithdrawal refuses the withdrawal of an application that the board has decided.
+func CheckWithdrawal(application Application) error {
+	if application.Status != memberapi.ApplicationStatusPending {
+		return apperror.New(apperror.Conflict, "application_not_pending")
+	}
+	return nil
 }
 
 // ParseDecision checks the field that the request's status needs, and drops the other.

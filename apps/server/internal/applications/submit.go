@@ -20,23 +20,13 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-var (
-	errAlreadyMember      = apperror.New(apperror.Invalid, "already_member")
-	errJoinPending        = apperror.New(apperror.Invalid, "application_pending")
-	errExtraPlotPending   = apperror.NewFieldError("plotNumbers", "plot_application_pending")
-	errAssociationUnknown = apperror.NewFieldError("associationId", "association_unknown")
-)
-
 // Submit stores a pending application. A repeat of its ID returns it in its present status.
 func (s *Service) Submit(ctx context.Context, user principal.User, request memberapi.ApplicationRequest) (UserView, error) {
 	content, err := ParseContent(user, request)
 	if err != nil {
 		return UserView{}, err
 	}
-	application := Application{
-		ID: convert.GetOrDefault(request.ID, database.NewID()), Content: content,
-		Decision: Decision{Status: memberapi.ApplicationStatusPending}, CreatedAt: s.clock.Now(),
-	}
+	application := NewApplication(convert.GetOrDefault(request.ID, database.NewID()), content, s.clock.Now())
 	var view UserView
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if err := register.LockUser(tx, user.ID); err != nil {
@@ -55,7 +45,7 @@ func (s *Service) Submit(ctx context.Context, user principal.User, request membe
 }
 
 func insertApplication(tx *gorm.DB, user principal.User, application Application) (UserView, error) {
-	if err := checkCanApply(tx, user, application.Content); err != nil {
+	if err := checkApplication(tx, user, application.Content); err != nil {
 		return UserView{}, err
 	}
 	// The user's lock does not exclude another user's insert of the same ID; Submit then finds other content.
@@ -68,33 +58,19 @@ func insertApplication(tx *gorm.DB, user principal.User, application Application
 	return loadUserView(tx, application.ID)
 }
 
-func checkCanApply(tx *gorm.DB, user principal.User, content Content) error {
-	pending := tx.Model(&Application{}).Where("user_id = ? AND kind = ? AND status = ?", user.ID, content.Kind, memberapi.ApplicationStatusPending)
-	if content.Kind == memberapi.ApplicationKindExtraPlot {
-		return refuseIfAny(pending.Where("association_id = ? AND plot_numbers = ?", content.AssociationID, content.PlotNumbers), errExtraPlotPending)
+func checkApplication(tx *gorm.DB, user principal.User, content Content) error {
+	var earlier []Application
+	if err := tx.Where("user_id = ?", user.ID).Find(&earlier).Error; err != nil {
+		return fmt.Errorf("list applications of user %s: %w", user.ID, err)
 	}
-	if user.IsMember() {
-		return errAlreadyMember
+	if err := CheckCanApply(user, content, earlier); err != nil {
+		return err
 	}
 	_, err := associations.Load(tx, content.AssociationID)
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return errAssociationUnknown
+		return ErrAssociationUnknown
 	}
-	if err != nil {
-		return err
-	}
-	return refuseIfAny(pending, errJoinPending)
-}
-
-func refuseIfAny(applications *gorm.DB, refusal error) error {
-	var rowCount int64
-	if err := applications.Count(&rowCount).Error; err != nil {
-		return fmt.Errorf("count pending applications: %w", err)
-	}
-	if rowCount > 0 {
-		return refusal
-	}
-	return nil
+	return err
 }
 
 func publishChange(tx *gorm.DB, application Application) error {

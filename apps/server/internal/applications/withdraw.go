@@ -14,9 +14,6 @@ import (
 	"gorm.io/gorm"
 )
 
-// ErrNotPending refuses the withdrawal of an application that the board has decided.
-var ErrNotPending = apperror.New(apperror.Conflict, "application_not_pending")
-
 // Withdraw deletes the user's own pending application.
 func (s *Service) Withdraw(ctx context.Context, userID, applicationID uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -32,8 +29,8 @@ func (s *Service) Withdraw(ctx context.Context, userID, applicationID uuid.UUID)
 		if err != nil {
 			return fmt.Errorf("load application %s: %w", applicationID, err)
 		}
-		if application.Status != memberapi.ApplicationStatusPending {
-			return ErrNotPending
+		if err := CheckWithdrawal(application); err != nil {
+			return err
 		}
 		if err := tx.Delete(&application).Error; err != nil {
 			return fmt.Errorf("delete application %s: %w", applicationID, err)

@@ -14,8 +14,13 @@ type RecordsHandlers struct{ Service *Service }
 
 // PutAssociation handles PUT /records/association.
 func (h RecordsHandlers) PutAssociation(ctx context.Context, request recordsapi.PutAssociationRequestObject) (recordsapi.PutAssociationResponseObject, error) {
-	body := request.Body
-	err := h.Service.ReplaceDetails(ctx, principal.GetAssociation(ctx).ID, Details{
+	err := h.Service.ReplaceDetails(ctx, principal.GetAssociation(ctx).ID, BuildDetails(*request.Body))
+	return recordsapi.PutAssociation204Response{}, err
+}
+
+// BuildDetails converts the details that the board sends.
+func BuildDetails(body recordsapi.AssociationDetails) Details {
+	return Details{
 		Name:     body.Name,
 		Region:   body.Region,
 		TimeZone: body.TimeZone,
@@ -30,8 +35,7 @@ func (h RecordsHandlers) PutAssociation(ctx context.Context, request recordsapi.
 		AboutText:          body.AboutText,
 		Phone:              body.Phone,
 		PaymentsCutoffDate: convert.FromOptionalDate(body.PaymentsCutoffDate),
-	})
-	return recordsapi.PutAssociation204Response{}, err
+	}
 }
 
 // removeSpaces undoes the digit grouping of printed bank details.

@@ -22,22 +22,25 @@ const wordSeparators = `"'«»„“”‘’,.()-–—№#`
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 
-// SplitQuery returns the words of a search query, without spaces and wordSeparators.
-func SplitQuery(query string) []string {
-	return strings.FieldsFunc(query, func(character rune) bool {
+// ParseQuery returns the words of a search query, without spaces and wordSeparators. It refuses a query that has none.
+func ParseQuery(query string) ([]string, error) {
+	words := strings.FieldsFunc(query, func(character rune) bool {
 		return unicode.IsSpace(character) || strings.ContainsRune(wordSeparators, character)
 	})
+	var violations apperror.Violations
+	if len(words) == 0 {
+		violations.Add("q", "field_min_length", apperror.Params{"Limit": minQueryLength})
+	}
+	return words, violations.Err()
 }
 
 // Search returns one page, in name order, of the associations whose name and region contain every
 // word of query. The cursor is the ID of the previous page's last row.
 func (s *Service) Search(ctx context.Context, query string, cursor *string, limit int) (pagination.Page[memberapi.AssociationSummary], error) {
 	var page pagination.Page[memberapi.AssociationSummary]
-	words := SplitQuery(query)
-	if len(words) == 0 {
-		var violations apperror.Violations
-		violations.Add("q", "field_min_length", apperror.Params{"Limit": minQueryLength})
-		return page, violations.Err()
+	words, err := ParseQuery(query)
+	if err != nil {
+		return page, err
 	}
 	patterns := convert.MapSlice(words, func(word string) string { return "%" + likeEscaper.Replace(word) + "%" })
 	// The bigram index narrows the rows, and LIKE decides. The subqueries run once, not for each row.

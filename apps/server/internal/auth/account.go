@@ -17,8 +17,7 @@ import (
 
 type accountRow struct {
 	User
-	FullName *string
-	CanVote  bool
+	Membership
 }
 
 // GetAccount returns the user's login, register entry and association.
@@ -30,24 +29,15 @@ func (s *Service) GetAccount(ctx context.Context, user principal.User) (memberap
 	if err != nil {
 		return memberapi.Account{}, convertLoadError(err, user.ID)
 	}
-	account := memberapi.Account{
-		ID: row.ID, Email: row.Email, EmailConfirmed: row.EmailConfirmed, Status: memberapi.AccountStatusApplicant,
-		CanVote: row.CanVote, NotificationsEnabled: row.NotificationsEnabled, Locale: memberapi.Locale(row.Locale),
-	}
 	if !user.IsMember() {
-		return account, nil
-	}
-	account.Status = memberapi.AccountStatusMember
-	// Sign-up does not prove the address, so the register's name waits for the confirmation.
-	if row.EmailConfirmed {
-		account.FullName = row.FullName
+		return BuildAccount(row.User, nil), nil
 	}
 	association, err := associations.Load(db, user.AssociationID)
 	if err != nil {
 		return memberapi.Account{}, err
 	}
-	account.Association = new(associations.ToAPIAssociation(association, s.clock.Now().In(user.Location)))
-	return account, nil
+	row.Association = associations.ToAPIAssociation(association, s.clock.Now().In(user.Location))
+	return BuildAccount(row.User, &row.Membership), nil
 }
 
 // UpdateAccount changes the preferences that update names, and returns the account.

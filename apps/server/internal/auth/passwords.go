@@ -19,11 +19,7 @@ import (
 // hashQueueTimeout is below the app's 15 s timeout, so that an overloaded server still answers.
 const hashQueueTimeout = 10 * time.Second
 
-var (
-	errWrongPassword = apperror.NewFieldError("password", "wrong_password")
-
-	failedPasswordLimit = ratelimit.EmailLimit{Name: "password", Count: 10, Window: 15 * time.Minute, ErrorCode: "too_many_sign_ins"}
-)
+var failedPasswordLimit = ratelimit.EmailLimit{Name: "password", Count: 10, Window: 15 * time.Minute, ErrorCode: "too_many_sign_ins"}
 
 // acquireHashSlot bounds concurrent bcrypt work, so that a burst of sign-ins leaves processors for reads.
 func (s *Service) acquireHashSlot(ctx context.Context) (release func(), err error) {
@@ -63,12 +59,12 @@ func (s *Service) verifyPassword(ctx context.Context, user User, password string
 	}
 	// bcrypt ignores the bytes past its limit.
 	if bcrypt.CompareHashAndPassword([]byte(user.PasswordHash), []byte(password)) != nil || len(password) > validation.MaxPasswordBytes {
-		return errWrongPassword
+		return ErrWrongPassword
 	}
 	return failedPasswordLimit.ClearAttempts(db, user.Email)
 }
 
-// lockVerifiedUser locks a user whose password was just verified. It returns errWrongPassword if a
+// lockVerifiedUser locks a user whose password was just verified. It returns ErrWrongPassword if a
 // reset has replaced that password since, so that nothing done with the old one outlives the reset.
 func lockVerifiedUser(tx *gorm.DB, user User) error {
 	var userIDs []uuid.UUID
@@ -78,7 +74,7 @@ func lockVerifiedUser(tx *gorm.DB, user User) error {
 		return fmt.Errorf("lock user %s: %w", user.ID, err)
 	}
 	if len(userIDs) == 0 {
-		return errWrongPassword
+		return ErrWrongPassword
 	}
 	return nil
 }

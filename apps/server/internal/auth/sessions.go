@@ -75,6 +75,19 @@ func (s *Service) Authenticate(ctx context.Context, token string) (principal.Use
 	return user, err
 }
 
+// GetSessionExpiry returns apperror.ErrUnauthenticated for a revoked session.
+func (s *Service) GetSessionExpiry(ctx context.Context, sessionID uuid.UUID) (time.Time, error) {
+	var session Session
+	err := s.db.WithContext(ctx).Select("expires_at").Where("id = ?", sessionID).Take(&session).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return time.Time{}, apperror.ErrUnauthenticated
+	}
+	if err != nil {
+		return time.Time{}, fmt.Errorf("load expiry of session %s: %w", sessionID, err)
+	}
+	return session.ExpiresAt, nil
+}
+
 // SignOut revokes the user's current session.
 func (s *Service) SignOut(ctx context.Context, user principal.User) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

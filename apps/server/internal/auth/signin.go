@@ -6,17 +6,11 @@ import (
 	"fmt"
 
 	"kalitka/server/internal/apperror"
-	"kalitka/server/internal/database"
 	"kalitka/server/internal/emailaddress"
 	"kalitka/server/internal/i18n"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-)
-
-var (
-	errInvalidCredentials = apperror.New(apperror.Unauthenticated, "invalid_credentials")
-	errEmailTaken         = apperror.NewFieldError("email", "email_taken")
 )
 
 // SignUp creates a user, a confirmation mail and a session. A repeat with the same password signs
@@ -30,10 +24,7 @@ func (s *Service) SignUp(ctx context.Context, email, password string, locale i18
 	if err != nil {
 		return IssuedSession{}, err
 	}
-	user := User{
-		ID: database.NewID(), Email: email, PasswordHash: passwordHash,
-		NotificationsEnabled: true, Locale: locale, CreatedAt: s.clock.Now(),
-	}
+	user := NewUser(email, passwordHash, locale, s.clock.Now())
 	isCreated, err := s.createUser(ctx, user)
 	if err != nil {
 		return IssuedSession{}, err
@@ -42,8 +33,8 @@ func (s *Service) SignUp(ctx context.Context, email, password string, locale i18
 		return s.issueSession(ctx, user)
 	}
 	session, err := s.SignIn(ctx, email, password)
-	if errors.Is(err, errInvalidCredentials) {
-		return IssuedSession{}, errEmailTaken
+	if errors.Is(err, ErrInvalidCredentials) {
+		return IssuedSession{}, ErrEmailTaken
 	}
 	return session, err
 }
@@ -71,8 +62,8 @@ func (s *Service) createUser(ctx context.Context, user User) (isCreated bool, er
 // SignIn checks the password and starts a session.
 func (s *Service) SignIn(ctx context.Context, email, password string) (IssuedSession, error) {
 	session, err := s.verifyAndIssueSession(ctx, email, password)
-	if errors.Is(err, errWrongPassword) {
-		return IssuedSession{}, errInvalidCredentials
+	if errors.Is(err, ErrWrongPassword) {
+		return IssuedSession{}, ErrInvalidCredentials
 	}
 	return session, err
 }

@@ -15,7 +15,7 @@ type MemberHandlers struct{ Service *Service }
 // ListPlots handles GET /plots.
 func (h MemberHandlers) ListPlots(ctx context.Context, _ memberapi.ListPlotsRequestObject) (memberapi.ListPlotsResponseObject, error) {
 	plots, err := h.Service.ListPlots(ctx, principal.GetUser(ctx))
-	return memberapi.ListPlots200JSONResponse{Items: convert.MapSlice(plots, toAPIPlot)}, err
+	return memberapi.ListPlots200JSONResponse{Items: convert.MapSlice(plots, ToAPIPlot)}, err
 }
 
 // ListAccruals handles GET /accruals.
@@ -27,21 +27,16 @@ func (h MemberHandlers) ListAccruals(ctx context.Context, request memberapi.List
 	}
 	if params.Status != nil {
 		accruals, err := h.Service.ListOutstandingAccruals(ctx, principal.GetUser(ctx), params.PlotID)
-		return memberapi.ListAccruals200JSONResponse{Items: convert.MapSlice(accruals, toAPIAccrual)}, err
+		return memberapi.ListAccruals200JSONResponse{Items: convert.MapSlice(accruals, ToAPIAccrual)}, err
 	}
 	page, err := h.Service.ListAccruals(ctx, principal.GetUser(ctx), params.PlotID, pageRequest)
-	return memberapi.ListAccruals200JSONResponse{Items: convert.MapSlice(page.Rows, toAPIAccrual), NextCursor: page.NextCursor}, err
+	return memberapi.ListAccruals200JSONResponse{Items: convert.MapSlice(page.Rows, ToAPIAccrual), NextCursor: page.NextCursor}, err
 }
 
 // GetAccrualBreakdown handles GET /accruals/{id}/breakdown.
 func (h MemberHandlers) GetAccrualBreakdown(ctx context.Context, request memberapi.GetAccrualBreakdownRequestObject) (memberapi.GetAccrualBreakdownResponseObject, error) {
 	breakdown, err := h.Service.GetBreakdown(ctx, principal.GetUser(ctx), request.ID)
-	return memberapi.GetAccrualBreakdown200JSONResponse{
-		Accrual:        toAPIAccrual(breakdown.AccrualBalance),
-		Penalties:      breakdown.Penalties,
-		Allocations:    breakdown.Allocations,
-		OutstandingKop: breakdown.OutstandingKop,
-	}, err
+	return memberapi.GetAccrualBreakdown200JSONResponse(ToAPIBreakdown(breakdown)), err
 }
 
 // ListPayments handles GET /payments.
@@ -56,19 +51,29 @@ func (h MemberHandlers) ListPayments(ctx context.Context, request memberapi.List
 	}, err
 }
 
-func toAPIPlot(plot PlotBalance) memberapi.Plot {
+// ToAPIPlot converts a plot for its owners.
+func ToAPIPlot(plot PlotBalance) memberapi.Plot {
 	return memberapi.Plot{
 		ID: plot.ID, Number: plot.Number, AreaM2: plot.AreaM2, Documents: plot.Documents,
 		DebtKop: plot.DebtKop, OverdueKop: CapOverdue(plot.PastDueKop, plot.DebtKop), AdvanceKop: plot.AdvanceKop,
 	}
 }
 
-func toAPIAccrual(accrual AccrualBalance) memberapi.Accrual {
+// ToAPIAccrual converts an accrual for its plot's owners.
+func ToAPIAccrual(accrual AccrualBalance) memberapi.Accrual {
 	return memberapi.Accrual{
 		ID: accrual.ID, PlotID: accrual.PlotID, Item: accrual.Item, Category: accrual.Category,
 		Period: convert.ToDate(accrual.Period), PeriodKind: accrual.PeriodKind, DueDate: convert.ToDate(accrual.DueDate),
 		FormulaText: accrual.FormulaText, FormulaInputs: accrual.FormulaInputs,
 		AmountKop: accrual.AmountKop, PenaltyKop: accrual.PenaltyKop, PaidKop: accrual.PaidKop, OutstandingKop: accrual.OutstandingKop,
+	}
+}
+
+// ToAPIBreakdown converts a breakdown for its plot's owners.
+func ToAPIBreakdown(breakdown Breakdown) memberapi.AccrualBreakdown {
+	return memberapi.AccrualBreakdown{
+		Accrual: ToAPIAccrual(breakdown.AccrualBalance), OutstandingKop: breakdown.OutstandingKop,
+		Penalties: breakdown.Penalties, Allocations: breakdown.Allocations,
 	}
 }
 

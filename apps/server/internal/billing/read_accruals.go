@@ -87,5 +87,5 @@ func (s *Service) LoadEventRecord(ctx context.Context, accrualID uuid.UUID) (any
 	if err := s.db.WithContext(ctx).Where("id = ?", accrualID).Take(&accrual).Error; err != nil {
 		return nil, fmt.Errorf("load accrual %s: %w", accrualID, err)
 	}
-	return toAPIAccrual(accrual), nil
+	return ToAPIAccrual(accrual), nil
 }

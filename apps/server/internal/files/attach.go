@@ -20,10 +20,25 @@ func AttachToThread(tx *gorm.DB, uploadID uuid.UUID, uploader Uploader, threadUs
 // AttachToPlot makes an image readable by the board and the plot's owners. Its errors name photoId.
 func AttachToPlot(tx *gorm.DB, uploadID uuid.UUID, uploader Uploader, plotID uuid.UUID) error {
 	upload, err := attach(tx, uploadID, uploader, "photoId", "plot_id", plotID)
-	if err == nil && !strings.HasPrefix(upload.ContentType, "image/") {
+	if err != nil {
+		return err
+	}
+	return CheckPhoto(upload)
+}
+
+// CheckPhoto refuses a reading's photo that is not an image.
+func CheckPhoto(upload Upload) error {
+	if !strings.HasPrefix(upload.ContentType, "image/") {
 		return apperror.NewFieldError("photoId", "photo_not_image")
 	}
-	return err
+	return nil
+}
+
+// NewNotFoundError reports that field names an upload that is missing or is another uploader's.
+func NewNotFoundError(field string) error {
+	notFound := apperror.NewFieldError(field, "upload_not_found")
+	notFound.Kind = apperror.NotFound
+	return notFound
 }
 
 // MoveToPlot passes uploads that AttachToPlot attached to the owners of another plot.
@@ -60,9 +75,7 @@ func attach(tx *gorm.DB, uploadID uuid.UUID, uploader Uploader, field, readerCol
 		return Upload{}, fmt.Errorf("lock upload %s: %w", uploadID, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		notFound := apperror.NewFieldError(field, "upload_not_found")
-		notFound.Kind = apperror.NotFound
-		return Upload{}, notFound
+		return Upload{}, NewNotFoundError(field)
 	}
 	result = tx.Model(&upload).Where("state = ? OR "+readerColumn+" = ?", stateStored, readerID).
 		Updates(map[string]any{"state": stateAttached, readerColumn: readerID})

@@ -1,6 +1,7 @@
 package files
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
 	"io"
@@ -55,36 +56,35 @@ func LimitUploadRequests(next echo.HandlerFunc) echo.HandlerFunc {
 	}
 }
 
-type receivedFile struct {
-	name        string
-	contentType string
-	sizeBytes   int64
-}
-
-// receiveFile copies the form's file to destination, checks it, and rewinds destination.
-func receiveFile(form *multipart.Reader, destination io.ReadWriteSeeker) (receivedFile, error) {
+// ReceiveFile copies the form's file to destination and checks it. The result has only a name, a type and a size.
+func ReceiveFile(form *multipart.Reader, destination io.Writer) (Upload, error) {
 	part, err := findFilePart(form)
 	if err != nil {
-		return receivedFile{}, err
+		return Upload{}, err
 	}
-	sizeBytes, err := io.Copy(destination, io.LimitReader(part, MaxUploadBytes+1))
+	var signature bytes.Buffer
+	detected, err := mimetype.DetectReader(io.TeeReader(part, &signature))
+	if err != nil {
+		return Upload{}, convertCopyError(err)
+	}
+	sizeBytes, err := io.Copy(destination, io.LimitReader(io.MultiReader(&signature, part), MaxUploadBytes+1))
 	switch {
 	case err != nil:
-		return receivedFile{}, convertCopyError(err)
+		return Upload{}, convertCopyError(err)
 	case sizeBytes == 0:
-		return receivedFile{}, apperror.NewFieldError(fileField, "file_empty")
+		return Upload{}, apperror.NewFieldError(fileField, "file_empty")
 	case sizeBytes > MaxUploadBytes:
 		// The file is refused whether or not the rest of it arrives.
 		_, _ = io.Copy(io.Discard, part)
-		return receivedFile{}, errFileTooLarge
+		return Upload{}, errFileTooLarge
 	case !validation.IsStorableText(part.FileName()):
-		return receivedFile{}, apperror.NewFieldError(fileField, "field_encoding")
+		return Upload{}, apperror.NewFieldError(fileField, "field_encoding")
 	}
-	contentType, err := detectContentType(destination)
+	contentType, err := findAcceptedType(detected)
 	if err != nil {
-		return receivedFile{}, err
+		return Upload{}, err
 	}
-	return receivedFile{name: NormalizeName(part.FileName(), contentType), contentType: contentType, sizeBytes: sizeBytes}, nil
+	return Upload{Name: NormalizeName(part.FileName(), contentType), ContentType: contentType, SizeBytes: sizeBytes}, nil
 }
 
 func findFilePart(form *multipart.Reader) (*multipart.Part, error) {
@@ -112,15 +112,8 @@ func convertCopyError(err error) error {
 	return apperror.New(apperror.Invalid, "body_unreadable")
 }
 
-// detectContentType returns an accepted type or a client error, and rewinds content.
-func detectContentType(content io.ReadSeeker) (string, error) {
-	_, seekErr := content.Seek(0, io.SeekStart)
-	detected, detectErr := mimetype.DetectReader(content)
-	_, rewindErr := content.Seek(0, io.SeekStart)
-	if err := errors.Join(seekErr, detectErr, rewindErr); err != nil {
-		return "", fmt.Errorf("read temporary file: %w", err)
-	}
-	// A subtype, such as an animated PNG, counts as its parent.
+// findAcceptedType counts a subtype, such as an animated PNG, as its parent.
+func findAcceptedType(detected *mimetype.MIME) (string, error) {
 	for ; detected != nil; detected = detected.Parent() {
 		if _, isAccepted := extensionsByContentType[detected.String()]; isAccepted {
 			return detected.String(), nil

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"mime/multipart"
 	"os"
 	"time"
@@ -32,14 +33,14 @@ func (s *Service) CreateUpload(ctx context.Context, uploader Uploader, form *mul
 	// A failure here must not fail an upload that is already stored.
 	defer func() { _ = errors.Join(temporaryFile.Close(), os.Remove(temporaryFile.Name())) }()
 
-	received, err := receiveFile(form, temporaryFile)
+	upload, err := ReceiveFile(form, temporaryFile)
 	if err != nil {
 		return Upload{}, err
 	}
-	upload := Upload{
-		ID: database.NewID(), Uploader: uploader, State: statePending, CreatedAt: s.clock.Now(),
-		Name: received.name, ContentType: received.contentType, SizeBytes: received.sizeBytes,
+	if _, err := temporaryFile.Seek(0, io.SeekStart); err != nil {
+		return Upload{}, fmt.Errorf("rewind temporary file: %w", err)
 	}
+	upload.ID, upload.Uploader, upload.State, upload.CreatedAt = database.NewID(), uploader, statePending, s.clock.Now()
 	db := s.db.WithContext(ctx)
 	if err := db.Transaction(func(tx *gorm.DB) error { return insertWithinLimit(tx, upload) }); err != nil {
 		return Upload{}, fmt.Errorf("insert upload %s: %w", upload.ID, err)

@@ -13,7 +13,8 @@ import (
 	"gorm.io/gorm"
 )
 
-var errMessageNotInThread = apperror.NewFieldError("lastMessageId", "message_not_in_thread")
+// ErrMessageNotInThread refuses a read mark that names a message outside its thread.
+var ErrMessageNotInThread = apperror.NewFieldError("lastMessageId", "message_not_in_thread")
 
 // MarkRead marks the other side's messages as read, up to lastMessageID or, if that is nil, all of them.
 // A message that arrives after lastMessageID stays unread.
@@ -27,7 +28,7 @@ func (s *Service) MarkRead(ctx context.Context, reader Participant, threadID uui
 		if lastMessageID != nil {
 			lastMessage, err := takeRow[Message](tx.Where("thread_id = ?", threadID), *lastMessageID)
 			if errors.Is(err, apperror.ErrNotFound) {
-				return errMessageNotInThread
+				return ErrMessageNotInThread
 			}
 			if err != nil {
 				return err

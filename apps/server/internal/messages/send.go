@@ -24,7 +24,6 @@ import (
 const MaxMessagesPerDay = 200
 
 var (
-	errMessageEmpty = apperror.NewFieldError("text", "message_empty")
 	errAuthorLeft   = apperror.New(apperror.Conflict, "thread_author_left")
 	errMessageLimit = &apperror.Error{Kind: apperror.RateLimited, Code: "message_limit", Params: apperror.Params{"Limit": MaxMessagesPerDay}}
 )
@@ -60,10 +59,18 @@ func (s *Service) CreateThread(ctx context.Context, user principal.User, subject
 	return s.GetThread(ctx, sender, firstMessage.ThreadID)
 }
 
+// CheckDraft refuses a message with neither text nor an attachment.
+func CheckDraft(draft Draft) error {
+	if draft.Text == "" && draft.AttachmentID == nil {
+		return apperror.NewFieldError("text", "message_empty")
+	}
+	return nil
+}
+
 // SendMessage adds a member's message or a board's reply to a thread. A repeat stores nothing.
 func (s *Service) SendMessage(ctx context.Context, sender Participant, draft Draft) (Message, error) {
-	if draft.Text == "" && draft.AttachmentID == nil {
-		return Message{}, errMessageEmpty
+	if err := CheckDraft(draft); err != nil {
+		return Message{}, err
 	}
 	var message Message
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

@@ -15,7 +15,7 @@ type MemberHandlers struct{ Service *Service }
 // ListMeters handles GET /meters.
 func (h MemberHandlers) ListMeters(ctx context.Context, _ memberapi.ListMetersRequestObject) (memberapi.ListMetersResponseObject, error) {
 	summaries, err := h.Service.ListMeters(ctx, principal.GetUser(ctx))
-	return memberapi.ListMeters200JSONResponse{Items: convert.MapSlice(summaries, toAPIMeter)}, err
+	return memberapi.ListMeters200JSONResponse{Items: convert.MapSlice(summaries, ToAPIMeter)}, err
 }
 
 // ListReadings handles GET /readings.
@@ -25,7 +25,7 @@ func (h MemberHandlers) ListReadings(ctx context.Context, request memberapi.List
 		return nil, err
 	}
 	page, err := h.Service.ListHistory(ctx, principal.GetUser(ctx), request.Params.MeterID, pageRequest)
-	return memberapi.ListReadings200JSONResponse{Items: convert.MapSlice(page.Rows, toAPIReading), NextCursor: page.NextCursor}, err
+	return memberapi.ListReadings200JSONResponse{Items: convert.MapSlice(page.Rows, ToAPIReading), NextCursor: page.NextCursor}, err
 }
 
 // SubmitReading handles POST /readings.
@@ -34,21 +34,23 @@ func (h MemberHandlers) SubmitReading(ctx context.Context, request memberapi.Sub
 	if err != nil {
 		return nil, err
 	}
-	return memberapi.SubmitReading201JSONResponse(toAPIReading(*entry)), nil
+	return memberapi.SubmitReading201JSONResponse(ToAPIReading(*entry)), nil
 }
 
-func toAPIMeter(summary MeterSummary) memberapi.Meter {
+// ToAPIMeter converts a meter for its owners.
+func ToAPIMeter(summary MeterSummary) memberapi.Meter {
 	meter := memberapi.Meter{ID: summary.ID, PlotID: summary.PlotID, Type: summary.Type, Serial: summary.Serial, Archived: summary.Archived}
 	if summary.LastAccepted != nil {
-		meter.LastAcceptedReading = new(toAPIReading(*summary.LastAccepted))
+		meter.LastAcceptedReading = new(ToAPIReading(*summary.LastAccepted))
 	}
 	if summary.Latest != nil {
-		meter.LatestReading = new(toAPIReading(*summary.Latest))
+		meter.LatestReading = new(ToAPIReading(*summary.Latest))
 	}
 	return meter
 }
 
-func toAPIReading(entry HistoryEntry) memberapi.Reading {
+// ToAPIReading converts a reading for its meter's owners.
+func ToAPIReading(entry HistoryEntry) memberapi.Reading {
 	reading := memberapi.Reading{
 		ID: entry.ID, MeterID: entry.MeterID, Value: entry.Value.String(), Date: convert.ToDate(entry.Date),
 		Status: entry.Status, PhotoID: entry.PhotoID, Reason: entry.Reason, SubmittedAt: entry.SubmittedAt.UTC(),

@@ -20,17 +20,18 @@ func (h MemberHandlers) ListNews(ctx context.Context, request memberapi.ListNews
 		return nil, err
 	}
 	page, err := h.Service.ListFeed(ctx, principal.GetUser(ctx).AssociationID, pageRequest)
-	items := convert.MapSlice(page.Rows, func(item Item) memberapi.NewsItem { return toAPIItem(ctx, item) })
+	items := convert.MapSlice(page.Rows, func(item Item) memberapi.NewsItem { return ToAPIItem(ctx, item) })
 	return memberapi.ListNews200JSONResponse{Items: items, NextCursor: page.NextCursor}, err
 }
 
 // GetNewsItem handles GET /news/{id}.
 func (h MemberHandlers) GetNewsItem(ctx context.Context, request memberapi.GetNewsItemRequestObject) (memberapi.GetNewsItemResponseObject, error) {
 	item, err := h.Service.GetFeedItem(ctx, principal.GetUser(ctx).AssociationID, request.ID)
-	return memberapi.GetNewsItem200JSONResponse(toAPIItem(ctx, item)), err
+	return memberapi.GetNewsItem200JSONResponse(ToAPIItem(ctx, item)), err
 }
 
-func toAPIItem(ctx context.Context, item Item) memberapi.NewsItem {
+// ToAPIItem converts a feed item, in the request's language.
+func ToAPIItem(ctx context.Context, item Item) memberapi.NewsItem {
 	// Only the association's about text comes without a title.
 	if item.Title == "" {
 		item.Title = i18n.Translate(i18n.GetLocale(ctx), "news_about_title", nil)

@@ -37,7 +37,8 @@ func (s *Service) PutItems(ctx context.Context, associationID uuid.UUID, items [
 		GetExternalID: func(item recordsapi.NewsItemRecord) string { return item.ExternalID },
 	}
 	return batch.Apply(ctx, s.db, request, func(tx *gorm.DB, changes []itemChange) error {
-		if err := batch.Upsert(tx, convert.MapSlice(changes, buildItem)); err != nil {
+		rows := convert.MapSlice(changes, func(change itemChange) Item { return BuildItem(change.Record, change.Item) })
+		if err := batch.Upsert(tx, rows); err != nil {
 			return err
 		}
 		return realtime.PublishAssociationChange(tx, memberapi.ResourceNews, associationID)
@@ -54,9 +55,10 @@ func (s *Service) DeleteItem(ctx context.Context, associationID uuid.UUID, exter
 	})
 }
 
-func buildItem(change itemChange) Item {
+// BuildItem converts an item that the board sends.
+func BuildItem(record batch.Record, item recordsapi.NewsItemRecord) Item {
 	return Item{
-		Record: change.Record, Type: change.Item.Type, Title: change.Item.Title, Body: change.Item.Body,
-		EventAt: change.Item.EventAt, Place: change.Item.Place, PublishedAt: change.Item.PublishedAt,
+		Record: record, Type: item.Type, Title: item.Title, Body: item.Body,
+		EventAt: item.EventAt, Place: item.Place, PublishedAt: item.PublishedAt,
 	}
 }

@@ -12,7 +12,6 @@ import (
 	"kalitka/server/internal/memberapi"
 
 	"github.com/google/uuid"
-	"github.com/gorilla/websocket"
 	"gorm.io/gorm"
 )
 
@@ -20,8 +19,8 @@ const dispatchTimeout = 30 * time.Second
 
 // dispatchPayload delivers one notification. An error means that its recipients are unknown,
 // so any socket may have missed it.
-func (h *Hub) dispatchPayload(ctx context.Context, payload string) error {
-	if h.registry.isEmpty() {
+func (l Listener) dispatchPayload(ctx context.Context, payload string) error {
+	if l.Hub.isEmpty() {
 		return nil
 	}
 	var notification Notification
@@ -29,27 +28,27 @@ func (h *Hub) dispatchPayload(ctx context.Context, payload string) error {
 		return fmt.Errorf("decode notification: %w", err)
 	}
 	if len(notification.RevokedSessionIDs) > 0 {
-		closeSockets(h.registry.findBySessions(notification.RevokedSessionIDs), CloseUnauthenticated)
+		l.Hub.CloseSessions(notification.RevokedSessionIDs)
 		return nil
 	}
 	ctx, cancel := context.WithTimeout(ctx, dispatchTimeout)
 	defer cancel()
-	userIDs, err := h.resolveAudience(ctx, notification.Audience)
+	userIDs, err := l.resolveAudience(ctx, notification.Audience)
 	if err != nil {
 		return err
 	}
-	if sockets := h.registry.findByUsers(userIDs); len(sockets) > 0 {
-		h.deliverEvent(ctx, notification, sockets)
+	if userIDs = l.Hub.SelectConnected(userIDs); len(userIDs) > 0 {
+		l.deliverEvent(ctx, notification, userIDs)
 	}
 	return nil
 }
 
 // resolveAudience reads the register at delivery, so a user who has lost a plot gets nothing about it.
-func (h *Hub) resolveAudience(ctx context.Context, audience Audience) ([]uuid.UUID, error) {
+func (l Listener) resolveAudience(ctx context.Context, audience Audience) ([]uuid.UUID, error) {
 	if len(audience.UserIDs) > 0 {
 		return audience.UserIDs, nil
 	}
-	members := h.db.WithContext(ctx).Table("members").Where("user_id IS NOT NULL")
+	members := l.DB.WithContext(ctx).Table("members").Where("user_id IS NOT NULL")
 	if len(audience.PlotIDs) > 0 {
 		members = members.Where("id IN (SELECT member_id FROM plot_ownerships WHERE plot_id = ANY(?))", database.ToArray(audience.PlotIDs))
 	} else {
@@ -62,34 +61,31 @@ func (h *Hub) resolveAudience(ctx context.Context, audience Audience) ([]uuid.UU
 	return userIDs, nil
 }
 
-func (h *Hub) deliverEvent(ctx context.Context, notification Notification, sockets []*socket) {
-	switch frame, err := h.buildFrame(ctx, notification); {
+func (l Listener) deliverEvent(ctx context.Context, notification Notification, userIDs []uuid.UUID) {
+	switch err := l.sendEvent(ctx, notification, userIDs); {
 	case err == nil:
-		for _, socket := range sockets {
-			socket.send(frame)
-		}
 	case errors.Is(err, gorm.ErrRecordNotFound), errors.Is(err, apperror.ErrNotFound):
 		// The write that removed the record publishes its own change.
 	default:
 		if !errors.Is(err, context.Canceled) {
-			h.options.Logger.Error("build event", "type", notification.Type, "record_id", notification.RecordID, "error", err)
+			l.Logger.Error("build event", "type", notification.Type, "record_id", notification.RecordID, "error", err)
 		}
 		// Their apps refetch after reconnecting, which makes up for the event.
-		closeSockets(sockets, websocket.CloseTryAgainLater)
+		l.Hub.disconnectUsers(userIDs)
 	}
 }
 
-func (h *Hub) buildFrame(ctx context.Context, notification Notification) (*websocket.PreparedMessage, error) {
+func (l Listener) sendEvent(ctx context.Context, notification Notification, userIDs []uuid.UUID) error {
 	if notification.Type == memberapi.ServerEventTypeResourceChanged {
-		return encodeEvent(memberapi.ServerEvent{Type: notification.Type, Resource: &notification.Resource})
+		return l.Hub.SendEvent(userIDs, memberapi.ServerEvent{Type: notification.Type, Resource: &notification.Resource})
 	}
-	loadRecord, ok := h.options.Loaders[notification.Type]
+	loadRecord, ok := l.Loaders[notification.Type]
 	if !ok {
-		return nil, fmt.Errorf("event type %q has no record loader", notification.Type)
+		return fmt.Errorf("event type %q has no record loader", notification.Type)
 	}
 	record, err := loadRecord(ctx, notification.RecordID)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	return encodeEvent(memberapi.ServerEvent{Type: notification.Type, ID: &notification.RecordID, Record: record})
+	return l.Hub.SendEvent(userIDs, memberapi.ServerEvent{Type: notification.Type, ID: &notification.RecordID, Record: record})
 }

@@ -11,54 +11,40 @@ import (
 
 	"kalitka/server/internal/apperror"
 	"kalitka/server/internal/clock"
-	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/principal"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/labstack/echo/v5"
-	"gorm.io/gorm"
 )
 
 // CloseUnauthenticated is the close code for a bad token. The app signs out on it, and reconnects on any other.
 const CloseUnauthenticated = 4401
 
-// RecordLoader returns the record of an event, in the form that every user of its audience may read.
-type RecordLoader func(ctx context.Context, recordID uuid.UUID) (any, error)
+// DefaultTimeout bounds each wait for a silent peer. It suits phones on a weak signal.
+const DefaultTimeout = 15 * time.Second
 
-// Timeouts bounds how long a Hub waits for a silent peer.
-type Timeouts struct {
-	// Handshake covers everything between the upgrade and the ready frame.
-	Handshake time.Duration
-	// ListenerIdle is the silence after which the listener pings PostgreSQL, and its wait for the answer.
-	ListenerIdle time.Duration
+// HubOptions configures a Hub. Both functions return apperror.ErrUnauthenticated for an ended session.
+type HubOptions struct {
+	Authenticate     func(ctx context.Context, token string) (principal.User, error)
+	GetSessionExpiry func(ctx context.Context, sessionID uuid.UUID) (time.Time, error)
+	// HandshakeTimeout covers everything between the upgrade and the ready frame.
+	HandshakeTimeout time.Duration
+	Logger           *slog.Logger
 }
 
-// DefaultTimeouts suits phones on a weak signal.
-var DefaultTimeouts = Timeouts{Handshake: 15 * time.Second, ListenerIdle: 15 * time.Second}
-
-// Options configures a Hub.
-type Options struct {
-	DatabaseURL  string
-	Authenticate func(ctx context.Context, token string) (principal.User, error)
-	Loaders      map[memberapi.ServerEventType]RecordLoader
-	Timeouts     Timeouts
-	Logger       *slog.Logger
-}
-
-// Hub holds this instance's sockets, and delivers every instance's notifications to them.
+// Hub holds this instance's sockets. It uses no database: a Listener feeds it.
 type Hub struct {
-	db       *gorm.DB
+	*registry
 	clock    clock.Clock
-	options  Options
-	registry *registry
+	options  HubOptions
 	upgrader websocket.Upgrader
 }
 
-// NewHub returns a Hub on db. It accepts sockets once Run is listening.
-func NewHub(db *gorm.DB, clock clock.Clock, options Options) *Hub {
+// NewHub returns a Hub that admits sockets between Open and Close.
+func NewHub(clock clock.Clock, options HubOptions) *Hub {
 	return &Hub{
-		db: db, clock: clock, options: options, registry: newRegistry(),
+		registry: newRegistry(), clock: clock, options: options,
 		upgrader: websocket.Upgrader{
 			// A small read buffer and pooled write buffers keep an idle socket cheap.
 			ReadBufferSize:  512,
@@ -76,7 +62,7 @@ func (h *Hub) ServeSocket(c *echo.Context) error {
 		return nil //nolint:nilerr // Upgrade has already answered the request.
 	}
 	socket := newSocket(connection, h.clock)
-	ctx, cancel := context.WithTimeout(c.Request().Context(), h.options.Timeouts.Handshake)
+	ctx, cancel := context.WithTimeout(c.Request().Context(), h.options.HandshakeTimeout)
 	defer cancel()
 
 	token, err := readToken(ctx, connection)
@@ -89,7 +75,7 @@ func (h *Hub) ServeSocket(c *echo.Context) error {
 		socket.start()
 	case errors.Is(err, apperror.ErrUnauthenticated):
 		socket.close(CloseUnauthenticated)
-	case errors.Is(err, errNotListening):
+	case errors.Is(err, errHubClosed):
 		socket.close(websocket.CloseTryAgainLater)
 	default:
 		h.options.Logger.Error("admit socket", "error", err)
@@ -120,26 +106,14 @@ func (h *Hub) admitSocket(ctx context.Context, socket *socket, token string) err
 		return err
 	}
 	socket.userID, socket.sessionID = user.ID, user.SessionID
-	if err := h.registry.add(ctx, socket); err != nil {
+	if err := h.add(ctx, socket); err != nil {
 		return err
 	}
 	go func() {
-		defer h.registry.remove(socket)
+		defer h.remove(socket)
 		socket.readFrames()
 	}()
 	// A revocation delivered before the registration found no socket to close, so the session is read again.
-	socket.expiresAt, err = h.loadSessionExpiry(ctx, user.SessionID)
+	socket.expiresAt, err = h.options.GetSessionExpiry(ctx, user.SessionID)
 	return err
-}
-
-func (h *Hub) loadSessionExpiry(ctx context.Context, sessionID uuid.UUID) (time.Time, error) {
-	var session struct{ ExpiresAt time.Time }
-	err := h.db.WithContext(ctx).Table("sessions").Select("expires_at").Where("id = ?", sessionID).Take(&session).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return time.Time{}, apperror.ErrUnauthenticated
-	}
-	if err != nil {
-		return time.Time{}, fmt.Errorf("load expiry of session %s: %w", sessionID, err)
-	}
-	return session.ExpiresAt, nil
 }

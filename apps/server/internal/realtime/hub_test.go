@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"kalitka/server/internal/apitest"
+	"kalitka/server/internal/auth"
 	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/principal"
 	"kalitka/server/internal/realtime"
@@ -25,7 +26,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// testHub is a Hub on its own, for faults that the full server offers no way to cause.
+// testHub is a Hub and its Listener on their own, for faults that the full server offers no way to cause.
 // Its tokens are e-mail addresses.
 type testHub struct {
 	url  string
@@ -33,24 +34,37 @@ type testHub struct {
 	t    *testing.T
 }
 
-func startHub(t *testing.T, server *apitest.Server, configure func(*realtime.Options)) testHub {
+type hubSetup struct {
+	realtime.HubOptions
+	listener realtime.Listener
+}
+
+func startHub(t *testing.T, server *apitest.Server, configure func(*hubSetup)) testHub {
 	t.Helper()
-	options := realtime.Options{
-		DatabaseURL: server.Dependencies.Config.Database.URL, Timeouts: realtime.DefaultTimeouts, Logger: server.Dependencies.Logger,
-		Authenticate: func(_ context.Context, token string) (principal.User, error) {
-			var row struct{ ID, UserID uuid.UUID }
-			err := server.DB.Table("sessions").Where("user_id = (SELECT id FROM users WHERE email = ?)", token).Take(&row).Error
-			return principal.User{ID: row.UserID, SessionID: row.ID}, err
+	authService, err := auth.NewService(server.DB, server.Clock, auth.Options{PasswordCost: server.Dependencies.PasswordCost})
+	require.NoError(t, err)
+	setup := hubSetup{
+		HubOptions: realtime.HubOptions{
+			GetSessionExpiry: authService.GetSessionExpiry, HandshakeTimeout: realtime.DefaultTimeout, Logger: server.Dependencies.Logger,
+			Authenticate: func(_ context.Context, token string) (principal.User, error) {
+				var row struct{ ID, UserID uuid.UUID }
+				err := server.DB.Table("sessions").Where("user_id = (SELECT id FROM users WHERE email = ?)", token).Take(&row).Error
+				return principal.User{ID: row.UserID, SessionID: row.ID}, err
+			},
+		},
+		listener: realtime.Listener{
+			DB: server.DB, DatabaseURL: server.Dependencies.Config.Database.URL, IdleTimeout: realtime.DefaultTimeout, Logger: server.Dependencies.Logger,
 		},
 	}
-	configure(&options)
-	hub := realtime.NewHub(server.DB, server.Clock, options)
+	configure(&setup)
+	hub := realtime.NewHub(server.Clock, setup.HubOptions)
+	setup.listener.Hub = hub
 	router := echo.New()
 	router.GET("/ws", hub.ServeSocket)
 	httpServer := httptest.NewServer(router)
 	ctx, cancel := context.WithCancel(t.Context())
 	result := make(chan error)
-	go func() { result <- hub.Run(ctx) }()
+	go func() { result <- setup.listener.Run(ctx) }()
 	t.Cleanup(func() {
 		assert.NoError(t, <-result)
 		httpServer.Close()
@@ -66,9 +80,9 @@ func (h testHub) openSocket() *apitest.Socket {
 	return socket
 }
 
-func withLoader(loader realtime.RecordLoader) func(*realtime.Options) {
-	return func(options *realtime.Options) {
-		options.Loaders = map[memberapi.ServerEventType]realtime.RecordLoader{memberapi.ServerEventTypeVoteChanged: loader}
+func withLoader(loader realtime.RecordLoader) func(*hubSetup) {
+	return func(setup *hubSetup) {
+		setup.listener.Loaders = map[memberapi.ServerEventType]realtime.RecordLoader{memberapi.ServerEventTypeVoteChanged: loader}
 	}
 }
 
@@ -78,7 +92,7 @@ func publishVote(t *testing.T, server *apitest.Server, userIDs ...uuid.UUID) {
 }
 
 func TestHub_ClosesSocketThatSendsNoAuthFrame(t *testing.T) {
-	hub := startHub(t, apitest.StartServer(t), func(options *realtime.Options) { options.Timeouts.Handshake = 10 * time.Millisecond })
+	hub := startHub(t, apitest.StartServer(t), func(setup *hubSetup) { setup.HandshakeTimeout = 10 * time.Millisecond })
 
 	assert.Equal(t, websocket.ClosePolicyViolation, apitest.DialSocket(t, hub.url).WaitForClose())
 }
@@ -86,9 +100,9 @@ func TestHub_ClosesSocketThatSendsNoAuthFrame(t *testing.T) {
 func TestHub_RefusesSessionRevokedDuringHandshake(t *testing.T) {
 	server := apitest.StartServer(t)
 	server.SignUp(email)
-	hub := startHub(t, server, func(options *realtime.Options) {
-		authenticate := options.Authenticate
-		options.Authenticate = func(ctx context.Context, token string) (principal.User, error) {
+	hub := startHub(t, server, func(setup *hubSetup) {
+		authenticate := setup.Authenticate
+		setup.Authenticate = func(ctx context.Context, token string) (principal.User, error) {
 			user, err := authenticate(ctx, token)
 			return user, errors.Join(err, server.DB.Exec("DELETE FROM sessions").Error)
 		}
@@ -103,7 +117,7 @@ func TestHub_RefusesSessionRevokedDuringHandshake(t *testing.T) {
 func TestHub_ClosesSocketsOnShutdown(t *testing.T) {
 	server := apitest.StartServer(t)
 	server.SignUp(email)
-	hub := startHub(t, server, func(*realtime.Options) {})
+	hub := startHub(t, server, func(*hubSetup) {})
 	socket := hub.openSocket()
 
 	hub.stop()
@@ -157,9 +171,9 @@ func TestHub_DetectsSilentlyDroppedListenerConnection(t *testing.T) {
 	server := apitest.StartServer(t)
 	server.SignUp(email)
 	var isDropping atomic.Bool
-	hub := startHub(t, server, func(options *realtime.Options) {
-		options.DatabaseURL = startDatabaseProxy(t, options.DatabaseURL, &isDropping)
-		options.Timeouts.ListenerIdle = time.Second
+	hub := startHub(t, server, func(setup *hubSetup) {
+		setup.listener.DatabaseURL = startDatabaseProxy(t, setup.listener.DatabaseURL, &isDropping)
+		setup.listener.IdleTimeout = time.Second
 	})
 	socket := hub.openSocket()
 

@@ -3,20 +3,39 @@ package realtime
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"time"
 
+	"kalitka/server/internal/memberapi"
+
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
 )
 
 const reconnectDelay = time.Second
 
+// RecordLoader returns the record of an event, in the form that every user of its audience may read.
+type RecordLoader func(ctx context.Context, recordID uuid.UUID) (any, error)
+
+// Listener delivers every instance's notifications from PostgreSQL to this instance's Hub.
+type Listener struct {
+	Hub         *Hub
+	DB          *gorm.DB
+	DatabaseURL string
+	Loaders     map[memberapi.ServerEventType]RecordLoader
+	// IdleTimeout is the silence after which the listener pings PostgreSQL, and its wait for the answer.
+	IdleTimeout time.Duration
+	Logger      *slog.Logger
+}
+
 // Run delivers notifications until ctx ends, and then closes every socket.
-func (h *Hub) Run(ctx context.Context) error {
-	defer h.registry.running.Wait()
+func (l Listener) Run(ctx context.Context) error {
+	defer l.Hub.running.Wait()
 	for ctx.Err() == nil {
-		if err := h.listen(ctx); ctx.Err() == nil {
-			h.options.Logger.Warn("notification listener failed; reconnecting", "error", err)
+		if err := l.listen(ctx); ctx.Err() == nil {
+			l.Logger.Warn("notification listener failed; reconnecting", "error", err)
 		}
 		select {
 		case <-ctx.Done():
@@ -28,29 +47,29 @@ func (h *Hub) Run(ctx context.Context) error {
 
 // listen runs on one connection until an error. PostgreSQL drops notifications while nobody listens,
 // so the sockets then close, and their apps reconnect and refetch.
-func (h *Hub) listen(ctx context.Context) error {
-	connection, err := h.connectListener(ctx)
+func (l Listener) listen(ctx context.Context) error {
+	connection, err := l.connectListener(ctx)
 	if err != nil {
 		return err
 	}
 	defer closeListener(ctx, connection)
-	h.registry.open()
-	defer h.registry.close()
+	l.Hub.Open()
+	defer l.Hub.Close()
 	for {
-		payload, err := h.waitForPayload(ctx, connection)
+		payload, err := l.waitForPayload(ctx, connection)
 		if err != nil {
 			return err
 		}
-		if err := h.dispatchPayload(ctx, payload); err != nil {
+		if err := l.dispatchPayload(ctx, payload); err != nil {
 			return err
 		}
 	}
 }
 
-func (h *Hub) connectListener(ctx context.Context) (*pgx.Conn, error) {
-	ctx, cancel := context.WithTimeout(ctx, h.options.Timeouts.ListenerIdle)
+func (l Listener) connectListener(ctx context.Context) (*pgx.Conn, error) {
+	ctx, cancel := context.WithTimeout(ctx, l.IdleTimeout)
 	defer cancel()
-	connection, err := pgx.Connect(ctx, h.options.DatabaseURL)
+	connection, err := pgx.Connect(ctx, l.DatabaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("connect listener: %w", err)
 	}
@@ -70,9 +89,9 @@ func closeListener(ctx context.Context, connection *pgx.Conn) {
 
 // waitForPayload pings after each idle period, because a connection that a network drops without a
 // reset is as silent as an idle one.
-func (h *Hub) waitForPayload(ctx context.Context, connection *pgx.Conn) (string, error) {
+func (l Listener) waitForPayload(ctx context.Context, connection *pgx.Conn) (string, error) {
 	for {
-		waitContext, cancelWait := context.WithTimeout(ctx, h.options.Timeouts.ListenerIdle)
+		waitContext, cancelWait := context.WithTimeout(ctx, l.IdleTimeout)
 		notification, err := connection.WaitForNotification(waitContext)
 		cancelWait()
 		if notification != nil {
@@ -81,7 +100,7 @@ func (h *Hub) waitForPayload(ctx context.Context, connection *pgx.Conn) (string,
 		if !pgconn.Timeout(err) {
 			return "", fmt.Errorf("wait for notification: %w", err)
 		}
-		pingContext, cancelPing := context.WithTimeout(ctx, h.options.Timeouts.ListenerIdle)
+		pingContext, cancelPing := context.WithTimeout(ctx, l.IdleTimeout)
 		err = connection.Ping(pingContext)
 		cancelPing()
 		if err != nil {

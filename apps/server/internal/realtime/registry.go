@@ -6,13 +6,15 @@ import (
 	"slices"
 	"sync"
 
+	"kalitka/server/internal/memberapi"
+
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 )
 
 const maxSocketsPerUser = 10
 
-var errNotListening = errors.New("the notification listener is not connected")
+var errHubClosed = errors.New("the hub is closed")
 
 // socketIndex maps a user or session ID to its sockets, oldest first.
 type socketIndex map[uuid.UUID][]*socket
@@ -24,7 +26,7 @@ func (i socketIndex) remove(id uuid.UUID, removed *socket) {
 	}
 }
 
-// registry holds sockets only while the listener is connected, so a registered socket misses no event.
+// registry holds sockets only while it is open, which is while no event can be missed.
 type registry struct {
 	mutex     sync.Mutex
 	byUser    socketIndex
@@ -40,15 +42,16 @@ func newRegistry() *registry {
 	return &registry{byUser: socketIndex{}, bySession: socketIndex{}, opened: make(chan struct{})}
 }
 
-func (r *registry) open() {
+// Open starts admitting sockets.
+func (r *registry) Open() {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.isOpen = true
 	close(r.opened)
 }
 
-// close closes every socket, and makes add wait for the next open.
-func (r *registry) close() {
+// Close closes every socket, and makes new ones wait for the next Open.
+func (r *registry) Close() {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.isOpen = false
@@ -67,7 +70,7 @@ func (r *registry) add(ctx context.Context, added *socket) error {
 		select {
 		case <-opened:
 		case <-ctx.Done():
-			return errNotListening
+			return errHubClosed
 		}
 		r.mutex.Lock()
 	}
@@ -99,12 +102,33 @@ func (r *registry) isEmpty() bool {
 	return len(r.byUser) == 0
 }
 
-func (r *registry) findByUsers(userIDs []uuid.UUID) []*socket {
-	return r.find(r.byUser, userIDs)
+// SelectConnected returns those of userIDs who have a socket.
+func (r *registry) SelectConnected(userIDs []uuid.UUID) []uuid.UUID {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return slices.DeleteFunc(slices.Clone(userIDs), func(userID uuid.UUID) bool { return len(r.byUser[userID]) == 0 })
 }
 
-func (r *registry) findBySessions(sessionIDs []uuid.UUID) []*socket {
-	return r.find(r.bySession, sessionIDs)
+// SendEvent queues event on every socket of the users. It encodes the event once, and never blocks.
+func (r *registry) SendEvent(userIDs []uuid.UUID, event memberapi.ServerEvent) error {
+	frame, err := encodeEvent(event)
+	if err != nil {
+		return err
+	}
+	for _, socket := range r.find(r.byUser, userIDs) {
+		socket.send(frame)
+	}
+	return nil
+}
+
+// CloseSessions closes the sockets of revoked sessions, which signs their apps out.
+func (r *registry) CloseSessions(sessionIDs []uuid.UUID) {
+	closeSockets(r.find(r.bySession, sessionIDs), CloseUnauthenticated)
+}
+
+// disconnectUsers makes the users' apps reconnect and refetch.
+func (r *registry) disconnectUsers(userIDs []uuid.UUID) {
+	closeSockets(r.find(r.byUser, userIDs), websocket.CloseTryAgainLater)
 }
 
 func (r *registry) find(index socketIndex, ids []uuid.UUID) []*socket {

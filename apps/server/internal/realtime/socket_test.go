@@ -66,7 +66,8 @@ func TestSocket_ClosesOnOversizedFrame(t *testing.T) {
 	server := apitest.StartServer(t)
 	socket := server.OpenSocket(server.SignUp(email))
 
-	socket.Send(strings.Repeat("x", 3000))
+	// The quotes take the message past 2 KB in its last fragment, so the server cannot close in mid-write.
+	socket.Send(strings.Repeat("x", 2<<10))
 
 	assert.Equal(t, websocket.CloseMessageTooBig, socket.WaitForClose())
 }

@@ -79,7 +79,7 @@ func buildRouter(dependencies Dependencies, services services, ipLimiter *rateli
 		}
 		return c.NoContent(http.StatusOK)
 	})
-	router.GET("/ws", services.hub.ServeSocket)
+	router.GET("/ws", services.realtime.Hub.ServeSocket)
 	router.GET("/files/:id/:name", services.files.ServeFile)
 	pages := auth.PageHandlers{Service: services.auth, ClassifyError: classifyError}
 	router.GET("/reset-password", pages.ShowResetForm)

@@ -87,7 +87,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 		ErrorLog:          slog.NewLogLogger(s.logger.Handler(), slog.LevelWarn),
 	}
 	group, groupContext := errgroup.WithContext(ctx)
-	group.Go(func() error { return s.services.hub.Run(groupContext) })
+	group.Go(func() error { return s.services.realtime.Run(groupContext) })
 	group.Go(func() error {
 		s.logger.Info("listening", "address", listener.Addr().String())
 		if err := httpServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {

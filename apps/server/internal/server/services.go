@@ -28,7 +28,7 @@ type services struct {
 	notifications *notifications.Service
 	register      *register.Service
 	votes         *votes.Service
-	hub           *realtime.Hub
+	realtime      realtime.Listener
 }
 
 func buildServices(dependencies Dependencies) (services, error) {
@@ -56,6 +56,6 @@ func buildServices(dependencies Dependencies) (services, error) {
 		register:      register.NewService(db, clock),
 		votes:         votes.NewService(db, clock),
 	}
-	built.hub = buildHub(dependencies, built)
+	built.realtime = buildListener(dependencies, built)
 	return built, nil
 }

@@ -4,11 +4,9 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"kalitka/server/internal/apperror"
 	"kalitka/server/internal/convert"
-	"kalitka/server/internal/database"
 	"kalitka/server/internal/memberapi"
 	"kalitka/server/internal/pagination"
 	"kalitka/server/internal/principal"
@@ -21,8 +19,7 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-// CastBallot stores the one ballot of the user's register entry. An identical repeat returns the
-// first ballot, after the close too, because on a weak signal the first response may be lost.
+// CastBallot stores the one ballot of the user's register entry, as DecideBallot allows.
 func (s *Service) CastBallot(ctx context.Context, user principal.User, request memberapi.BallotRequest) (Ballot, error) {
 	var ballot Ballot
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -32,42 +29,24 @@ func (s *Service) CastBallot(ctx context.Context, user principal.User, request m
 		if err != nil {
 			return err
 		}
-		if !user.EmailConfirmed {
-			return ErrEmailUnconfirmed
-		}
 		member, err := lockMember(tx, user.MemberID)
 		if err != nil {
 			return err
 		}
-		err = tx.Where("vote_id = ? AND member_external_id = ?", vote.ID, member.ExternalID).Take(&ballot).Error
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			if ballot, err = s.buildBallot(vote, member, request); err != nil {
-				return err
-			}
-			return insertBallot(tx, ballot, user.ID)
-		}
+		first, err := findBallot(tx, vote.ID, member)
 		if err != nil {
 			return err
 		}
-		return CheckRepeat(vote, ballot, request)
+		ballot, err = DecideBallot(vote, Voter{Member: member, EmailConfirmed: user.EmailConfirmed, FirstBallot: first}, request, s.clock.Now())
+		if err != nil || first != nil {
+			return err
+		}
+		return insertBallot(tx, ballot, user.ID)
 	})
 	if err != nil {
 		return Ballot{}, fmt.Errorf("cast ballot of member %s in vote %s: %w", user.MemberID, request.VoteID, err)
 	}
 	return ballot, nil
-}
-
-// CheckRepeat returns nil if request has the answers of the member's first ballot.
-func CheckRepeat(vote Vote, first Ballot, request memberapi.BallotRequest) error {
-	answers, err := OrderAnswers(vote.Questions, request.Answers)
-	switch {
-	case err == nil && slices.Equal(answers, first.Answers):
-		return nil
-	case request.ID != nil && *request.ID == first.ID:
-		return apperror.ErrIDReused
-	default:
-		return ErrAlreadyVoted
-	}
 }
 
 // lockMember makes one member's simultaneous ballots run in turn, so that each sees the first.
@@ -80,22 +59,14 @@ func lockMember(tx *gorm.DB, id uuid.UUID) (register.Member, error) {
 	return member, err
 }
 
-func (s *Service) buildBallot(vote Vote, member register.Member, request memberapi.BallotRequest) (Ballot, error) {
-	if !member.CanVote {
-		return Ballot{}, ErrNoVotingRight
+// findBallot returns nil if the member has not voted.
+func findBallot(tx *gorm.DB, voteID uuid.UUID, member register.Member) (*Ballot, error) {
+	var ballot Ballot
+	err := tx.Where("vote_id = ? AND member_external_id = ?", voteID, member.ExternalID).Take(&ballot).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, nil
 	}
-	now := s.clock.Now()
-	if err := CheckVotingPeriod(vote, now); err != nil {
-		return Ballot{}, err
-	}
-	answers, err := OrderAnswers(vote.Questions, request.Answers)
-	if err != nil {
-		return Ballot{}, err
-	}
-	return Ballot{
-		ID: convert.GetOrDefault(request.ID, database.NewID()), VoteID: vote.ID,
-		MemberExternalID: member.ExternalID, FullName: member.FullName, Answers: answers, CastAt: now,
-	}, nil
+	return &ballot, err
 }
 
 func insertBallot(tx *gorm.DB, ballot Ballot, userID uuid.UUID) error {

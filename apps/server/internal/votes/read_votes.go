@@ -79,11 +79,10 @@ func takeVote(query *gorm.DB) (Vote, error) {
 	return vote, nil
 }
 
-// loadOwnBallots returns the ballots of the user's register entry, by vote ID. An unconfirmed account
-// gets none, because anyone can sign up with a member's address.
+// loadOwnBallots returns the ballots of the user's register entry, by vote ID.
 func (s *Service) loadOwnBallots(ctx context.Context, user principal.User, voteIDs []uuid.UUID) (map[uuid.UUID]*Ballot, error) {
 	ballotsByVoteID := map[uuid.UUID]*Ballot{}
-	if !user.EmailConfirmed {
+	if !CanReadOwnBallots(user) {
 		return ballotsByVoteID, nil
 	}
 	var ballots []*Ballot
