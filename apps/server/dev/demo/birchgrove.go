@@ -9,11 +9,11 @@ import (
 var (
 	englishMembership = tariff{
 		item: "Membership fee", category: recordsapi.AccrualCategoryMembership, periodKind: recordsapi.PeriodKindMonth,
-		formulaText: "Rate × area", rateKop: 500, rateLabel: "Rate", rateUnit: "₽/m²", quantityLabel: "Area", quantityUnit: "m²",
+		formulaText: "Rate × area", rateKop: 500, rateText: "5.00", rateLabel: "Rate", rateUnit: "₽/m²", quantityLabel: "Area", quantityUnit: "m²",
 	}
 	englishElectricity = tariff{
 		item: "Electricity", category: recordsapi.AccrualCategoryElectricity, periodKind: recordsapi.PeriodKindMonth,
-		formulaText: "Tariff × consumption", rateKop: 505, rateLabel: "Tariff", rateUnit: "₽/kWh", quantityLabel: "Consumption", quantityUnit: "kWh",
+		formulaText: "Tariff × consumption", rateKop: 505, rateText: "5.05", rateLabel: "Tariff", rateUnit: "₽/kWh", quantityLabel: "Consumption", quantityUnit: "kWh",
 	}
 	// birchGroveConsumption is plot 12's daytime kWh in each of the last 12 months, oldest first.
 	birchGroveConsumption = []int64{25, 22, 31, 70, 135, 190, 215, 205, 165, 130, 150, 170}

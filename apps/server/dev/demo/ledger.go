@@ -6,18 +6,17 @@ import (
 	"kalitka/server/internal/recordsapi"
 
 	"github.com/oapi-codegen/runtime/types"
-	"github.com/shopspring/decimal"
 )
 
 // tariff prices one kind of accrual as a rate times a quantity.
 type tariff struct {
-	item                        string
-	category                    recordsapi.AccrualCategory
-	periodKind                  recordsapi.PeriodKind
-	formulaText                 string
-	rateKop                     int64
-	rateLabel, rateUnit         string
-	quantityLabel, quantityUnit string
+	item                          string
+	category                      recordsapi.AccrualCategory
+	periodKind                    recordsapi.PeriodKind
+	formulaText                   string
+	rateKop                       int64
+	rateLabel, rateText, rateUnit string
+	quantityLabel, quantityUnit   string
 }
 
 func (t tariff) buildAccrual(plotNumber string, quantity int64, period, dueDate types.Date) recordsapi.AccrualRecord {
@@ -25,7 +24,7 @@ func (t tariff) buildAccrual(plotNumber string, quantity int64, period, dueDate 
 		PlotExternalID: plotNumber, Item: t.item, Category: &t.category, Period: period, PeriodKind: &t.periodKind,
 		AmountKop: t.rateKop * quantity, DueDate: dueDate, FormulaText: t.formulaText,
 		FormulaInputs: &[]recordsapi.FormulaInput{
-			{Label: t.rateLabel, Value: decimal.New(t.rateKop, -2).StringFixed(2), Unit: &t.rateUnit},
+			{Label: t.rateLabel, Value: t.rateText, Unit: &t.rateUnit},
 			{Label: t.quantityLabel, Value: fmt.Sprint(quantity), Unit: &t.quantityUnit},
 		},
 	}

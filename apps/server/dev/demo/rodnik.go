@@ -9,15 +9,15 @@ import (
 var (
 	russianMembership = tariff{
 		item: "Членский взнос", category: recordsapi.AccrualCategoryMembership, periodKind: recordsapi.PeriodKindYear,
-		formulaText: "Ставка × площадь", rateKop: 1500, rateLabel: "Ставка", rateUnit: "₽/м²", quantityLabel: "Площадь", quantityUnit: "м²",
+		formulaText: "Ставка × площадь", rateKop: 1500, rateText: "15,00", rateLabel: "Ставка", rateUnit: "₽/м²", quantityLabel: "Площадь", quantityUnit: "м²",
 	}
 	russianElectricity = tariff{
 		item: "Электроэнергия", category: recordsapi.AccrualCategoryElectricity, periodKind: recordsapi.PeriodKindMonth,
-		formulaText: "Тариф × расход", rateKop: 818, rateLabel: "Тариф", rateUnit: "₽/кВт·ч", quantityLabel: "Расход", quantityUnit: "кВт·ч",
+		formulaText: "Тариф × расход", rateKop: 818, rateText: "8,18", rateLabel: "Тариф", rateUnit: "₽/кВт·ч", quantityLabel: "Расход", quantityUnit: "кВт·ч",
 	}
 	russianWater = tariff{
 		item: "Водоснабжение", category: recordsapi.AccrualCategoryWater, periodKind: recordsapi.PeriodKindQuarter,
-		formulaText: "Тариф × расход", rateKop: 4200, rateLabel: "Тариф", rateUnit: "₽/м³", quantityLabel: "Расход", quantityUnit: "м³",
+		formulaText: "Тариф × расход", rateKop: 4200, rateText: "42,00", rateLabel: "Тариф", rateUnit: "₽/м³", quantityLabel: "Расход", quantityUnit: "м³",
 	}
 	// rodnikConsumption is plot 15-16's kWh in each of the last 12 months, oldest first.
 	rodnikConsumption = []int64{48, 41, 56, 92, 148, 176, 203, 188, 134, 97, 72, 64}

@@ -76,7 +76,7 @@ func TestListNews_PagesAboutTextAmongItems(t *testing.T) {
 	first := listNews(member, "?limit=2")
 	second := listNews(member, "?limit=2&cursor="+*first.NextCursor)
 
-	assert.Equal(t, []string{"Newer", "About the association"}, getTitles(first))
+	assert.Equal(t, []string{"Newer", "Our association"}, getTitles(first))
 	assert.Equal(t, []string{"Older"}, getTitles(second))
 	assert.Nil(t, second.NextCursor)
 }
@@ -87,7 +87,7 @@ func TestGetNewsItem_ReturnsAboutTextWithLocalizedTitle(t *testing.T) {
 
 	item := apitest.Decode[memberapi.NewsItem](member.WithHeader("Accept-Language", "ru").Get("/news/" + listNews(member, "").Items[0].ID.String()))
 
-	assert.Equal(t, []string{"about", "О товариществе", "Founded in 1968"}, []string{string(item.Type), item.Title, item.Body})
+	assert.Equal(t, []string{"about", "Наше товарищество", "Founded in 1968"}, []string{string(item.Type), item.Title, item.Body})
 }
 
 func TestListNews_DropsClearedAboutText(t *testing.T) {
