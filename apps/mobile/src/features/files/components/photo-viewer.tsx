@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { describeError } from '@/shared/api/request-error';
 import { RootHeader } from '@/shared/components/screen/header';
 import { Screen, useBottomInset } from '@/shared/components/screen/screen';
+import { useLastError } from '@/shared/components/screen/use-last-error';
 import { Button, IconButton } from '@/shared/components/ui/button';
 import { EmptyState } from '@/shared/components/ui/empty-state';
 import { ErrorNotice } from '@/shared/components/ui/notice';
@@ -70,24 +71,27 @@ function UploadedPhoto({ uploadId, label }: { uploadId: string; label: string })
   const { t } = useLocale();
   const { colors } = useTheme();
   const source = useQuery(createImageSourceQuery(uploadId));
+  const sourceError = useLastError(source);
   const opener = useOpenUpload();
   const [isLoaded, setIsLoaded] = useState(false);
   // The time of the source whose download failed; a newer source gets another attempt.
   const [failedSourceTime, setFailedSourceTime] = useState<number>();
 
-  if (source.data ? failedSourceTime === source.dataUpdatedAt : source.error) {
+  if (source.data ? failedSourceTime === source.dataUpdatedAt : sourceError) {
     return (
-      <EmptyState
-        icon={ImageOff}
-        tone="warning"
-        title={t('files.photoFailed')}
-        text={source.error ? describeError(source.error) : undefined}
-        action={{
-          label: t('common.retry'),
-          isLoading: source.isFetching,
-          onPress: () => void source.refetch(),
-        }}
-      />
+      <View className="grow px-gutter">
+        <EmptyState
+          icon={ImageOff}
+          tone="warning"
+          title={t('files.photoFailed')}
+          text={sourceError ? describeError(sourceError) : undefined}
+          action={{
+            label: t('common.retry'),
+            isLoading: source.isFetching,
+            onPress: () => void source.refetch(),
+          }}
+        />
+      </View>
     );
   }
   return (

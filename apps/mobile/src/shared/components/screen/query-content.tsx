@@ -11,6 +11,7 @@ import { useLocale } from '@/shared/i18n/use-locale';
 import { goBack } from '@/shared/lib/navigation';
 
 import { hasUsableData, type ScreenQuery } from './screen-query';
+import { useLastError } from './use-last-error';
 
 type QueryContentProps<Data> = {
   query: ScreenQuery<Data>;
@@ -28,14 +29,16 @@ export function QueryContent<Data>({
   isSection = false,
   children,
 }: QueryContentProps<Data>): ReactNode {
+  const error = useLastError(query);
   if (hasUsableData(query)) return children(query.data);
-  if (query.error) return <LoadFailure query={query} isSection={isSection} />;
+  if (error) return <LoadFailure query={query} error={error} isSection={isSection} />;
   return <Skeleton>{skeleton ?? <SkeletonRows count={isSection ? 2 : 6} />}</Skeleton>;
 }
 
-function LoadFailure({ query, isSection }: { query: ScreenQuery; isSection: boolean }): ReactNode {
+type LoadFailureProps = { query: ScreenQuery; error: Error; isSection: boolean };
+
+function LoadFailure({ query, error, isSection }: LoadFailureProps): ReactNode {
   const { t } = useLocale();
-  const { error } = query;
   const isOffline = error instanceof RequestError && error.kind === 'connection';
   const icon = isOffline ? WifiOff : CloudAlert;
   const retry = {

@@ -5,6 +5,7 @@ export type ScreenQuery<Data = unknown> = {
   data: Data | undefined;
   dataUpdatedAt: number;
   error: Error | null;
+  errorUpdateCount: number;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
 };
