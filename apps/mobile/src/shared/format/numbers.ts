@@ -22,9 +22,17 @@ export function convertToRoubles(amountKop: number): string {
   return `${amountKop < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-/** Without grouping: deleting digits from "2,450.00" would leave "2,45", which is another sum. */
+/** Groups with spaces in any language: deleting digits from "2,450.00" would leave "2,45", another sum. */
 export function formatEditableAmount(amountKop: number, language: Language): string {
-  return convertToRoubles(amountKop).replace('.', separators[language].decimal);
+  return formatDecimal(convertToRoubles(amountKop), 'ru').replace(
+    ',',
+    separators[language].decimal,
+  );
+}
+
+/** Removes the grouping of formatEditableAmount, for an edited amount or for a bank's form. */
+export function removeGrouping(text: string): string {
+  return text.replaceAll(NO_BREAK_SPACE, '');
 }
 
 export function formatMoney(amountKop: number, language: Language): string {

@@ -9,7 +9,7 @@ import { Icon } from '@/shared/components/ui/icon';
 import { Notice } from '@/shared/components/ui/notice';
 import { Sheet } from '@/shared/components/ui/sheet';
 import { Text } from '@/shared/components/ui/text';
-import { formatEditableAmount } from '@/shared/format/numbers';
+import { formatEditableAmount, removeGrouping } from '@/shared/format/numbers';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { playSuccessFeedback } from '@/shared/lib/haptics';
 
@@ -32,7 +32,7 @@ export function CopyDetailsButton({ order }: { order: PaymentOrder }): ReactNode
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [copiedLabel, setCopiedLabel] = useState<string>();
   // Russian banks' forms take a decimal comma and no grouping.
-  const values = { ...order, amount: formatEditableAmount(order.amountKop, 'ru') };
+  const values = { ...order, amount: removeGrouping(formatEditableAmount(order.amountKop, 'ru')) };
   const fields = FIELD_NAMES.map((name) => ({
     label: t(`pay.fields.${name}`),
     value: values[name] ?? '',
@@ -78,7 +78,7 @@ export function CopyDetailsButton({ order }: { order: PaymentOrder }): ReactNode
                 <Text variant="label" color="mutedText">
                   {label}
                 </Text>
-                <Text variant="bodyStrong">{value}</Text>
+                <Text variant="bodyStrong">{groupAccountDigits(value)}</Text>
               </View>
               {label === copiedLabel ? (
                 <Icon icon={Check} color="primary" />
@@ -91,4 +91,9 @@ export function CopyDetailsButton({ order }: { order: PaymentOrder }): ReactNode
       </Sheet>
     </>
   );
+}
+
+/** Twenty digits in a row cannot be compared or retyped. Any other value is returned unchanged. */
+function groupAccountDigits(value: string): string {
+  return /^\d{20}$/.test(value) ? value.replace(/\d{4}(?=\d)/g, '$& ') : value;
 }

@@ -85,7 +85,11 @@ export function PaymentPanel({ plot, accrualId, bankDetails }: PaymentPanelProps
       )}
       {purpose !== undefined && amountKop === undefined && (
         <Card>
-          <EmptyState icon={QrCode} tone="neutral" title={t('pay.enterAmount')} />
+          <EmptyState
+            icon={QrCode}
+            tone="neutral"
+            title={t(amountError ? 'pay.correctAmount' : 'pay.enterAmount')}
+          />
         </Card>
       )}
       {purpose !== undefined && amountKop !== undefined && (

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useToday } from '@/features/account';
 import { createOutstandingAccrualsQuery, getPayableKop } from '@/features/billing';
-import { formatEditableAmount } from '@/shared/format/numbers';
+import { formatEditableAmount, removeGrouping } from '@/shared/format/numbers';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import { parseAmount } from './parse-amount';
@@ -45,7 +45,7 @@ export function usePaymentForm(plot: Plot, accrualId: string | undefined): Payme
 
   return {
     amountText,
-    setAmountText: setTypedAmount,
+    setAmountText: (text) => setTypedAmount(removeGrouping(text)),
     amountError: error && amountText.trim() ? t(`pay.amountErrors.${error}`) : undefined,
     amountKop,
     purpose: outstanding.isPending ? undefined : buildPurpose(),

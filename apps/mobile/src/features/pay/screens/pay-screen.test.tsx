@@ -54,10 +54,18 @@ it('opens empty for a plot with an advance, and accepts an amount', async () => 
   expect(await findPayload()).toContain('|Sum=100000|Purpose=Участок 12, аванс за');
 });
 
-it('offers the amount without grouping, so that deleting digits cannot change its meaning', async () => {
+it('groups the offered amount with a space, which no edit can turn into a decimal mark', async () => {
   await renderSignedInApp('/pay');
 
-  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('2450.00');
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('2\u00A0450.00');
+});
+
+it('accepts the offered amount with digits deleted', async () => {
+  await renderSignedInApp('/pay');
+
+  await fillField('Amount', '2\u00A045.00');
+
+  expect(await findPayload()).toContain('Sum=24500');
 });
 
 it('names the cause of a bad amount and shows no code', async () => {
@@ -96,6 +104,15 @@ it('copies one field alone', async () => {
 
   await screen.findByText('Copied: BIC');
   expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith('040699991');
+});
+
+it('shows an account in groups and copies it without them', async () => {
+  await renderSignedInApp('/pay');
+  await pressButton('Copy details');
+
+  await pressButton(/4070 3810 6000 0000 0101/);
+
+  expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith('40703810600000000101');
 });
 
 it('hands a PNG to the share sheet', async () => {
