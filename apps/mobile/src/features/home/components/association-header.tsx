@@ -7,6 +7,8 @@ import { Text } from '@/shared/components/ui/text';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { useTheme } from '@/shared/theme/theme';
 
+import { shortenAssociationName } from '../lib/short-name';
+
 export function AssociationHeader(): ReactNode {
   const { t } = useLocale();
   const { isLargeText } = useTheme();
@@ -16,7 +18,7 @@ export function AssociationHeader(): ReactNode {
       {!isLargeText && <Logo size="header" />}
       <View className="flex-1">
         <Text variant="heading" role="heading" numberOfLines={isLargeText ? 1 : 2}>
-          {associationName ?? t('common.appName')}
+          {associationName ? shortenAssociationName(associationName) : t('common.appName')}
         </Text>
       </View>
       <ProfileButton />
