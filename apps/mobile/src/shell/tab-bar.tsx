@@ -66,8 +66,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 {label}
               </Text>
               {badgeCount > 0 && (
-                <View className="absolute left-1/2 top-1 ml-1">
-                  <CountBadge count={badgeCount} />
+                <View className="absolute left-1/2 top-1.5">
+                  <CountBadge count={badgeCount} variant="tab" />
                 </View>
               )}
             </Pressable>

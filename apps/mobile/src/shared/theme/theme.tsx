@@ -1,6 +1,6 @@
 import { vars } from 'nativewind';
 import { createContext, type PropsWithChildren, type ReactNode, use, useMemo } from 'react';
-import { type TextStyle, useColorScheme, View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { usePreferences } from '@/shared/lib/preferences';
 
@@ -70,7 +70,10 @@ export function ThemeScope({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Scales a variant with the system's text size, up to its limit: large type needs less enlarging. */
-export function getTextStyle(variant: TextVariant, fontScale: number): TextStyle {
+export function getTextStyle(
+  variant: TextVariant,
+  fontScale: number,
+): { fontFamily: string; fontSize: number; lineHeight: number } {
   const { font, size, lineHeight, maxScale } = typography[variant];
   const scale = Math.min(fontScale, maxScale);
   return { fontFamily: font, fontSize: size * scale, lineHeight: lineHeight * scale };

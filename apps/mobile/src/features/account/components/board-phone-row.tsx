@@ -4,18 +4,16 @@ import type { ReactNode } from 'react';
 import { IconTile } from '@/shared/components/ui/icon';
 import { ErrorNotice } from '@/shared/components/ui/notice';
 import { Row } from '@/shared/components/ui/row';
-import { getPhoneUrl } from '@/shared/format/links';
 import { useLocale } from '@/shared/i18n/use-locale';
-import { useLinkOpener } from '@/shared/lib/use-link-opener';
 
-import { useAccount } from '../lib/use-account';
+import { useBoardPhone } from '../lib/use-board-phone';
 
 /** Renders nothing if the board has published no phone number. */
-export function BoardPhoneRow(): ReactNode {
+export function BoardPhoneRow({ isLast }: { isLast?: boolean }): ReactNode {
   const { t } = useLocale();
-  const { openLink, error } = useLinkOpener();
-  const phone = useAccount().data?.association?.phone;
-  if (!phone) return null;
+  const boardPhone = useBoardPhone();
+  if (!boardPhone) return null;
+  const { phone, callBoard, error } = boardPhone;
   return (
     <>
       <Row
@@ -23,7 +21,8 @@ export function BoardPhoneRow(): ReactNode {
         title={t('account.callBoard')}
         subtitle={phone}
         hasChevron
-        onPress={() => openLink(getPhoneUrl(phone))}
+        isLast={isLast}
+        onPress={callBoard}
       />
       <ErrorNotice message={error} />
     </>

@@ -30,8 +30,8 @@ export function EmailConfirmationNotice({ text }: { text?: string }): ReactNode 
   const request = text ?? t('account.confirmation.request', { email });
   return (
     <Notice
-      text={error ? `${request}\n\n${describeError(error)}` : request}
-      tone={error ? 'warning' : 'neutral'}
+      text={error ? t('account.confirmation.failed', { cause: describeError(error) }) : request}
+      tone={error ? 'danger' : 'neutral'}
       icon={Mail}
       isAlert={error !== null}
       action={{

@@ -41,7 +41,7 @@ export function NotificationsRow({ account }: { account: Account }): ReactNode {
         />
       </Pressable>
       {error && (
-        <View className="pt-3">
+        <View className="pb-1 pt-3">
           <ErrorNotice
             message={t('account.notifications.failed', { cause: describeError(error) })}
           />

@@ -10,16 +10,17 @@ import { Badge } from '@/shared/components/ui/badge';
 import { Button } from '@/shared/components/ui/button';
 import { IconTile } from '@/shared/components/ui/icon';
 import { Notice } from '@/shared/components/ui/notice';
-import { Row } from '@/shared/components/ui/row';
+import { Row, RowFooter } from '@/shared/components/ui/row';
 import { Section } from '@/shared/components/ui/section';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import { formatDayAndTime, formatPlotNumbers, statusStyles } from '../lib/application-labels';
 import { selectCurrentPlotApplications } from '../lib/current-applications';
 import { applicationsQuery } from '../lib/queries';
+import { WithdrawButton } from './withdraw-button';
 
 /** Most members have no application, so the list has no skeleton and no empty state. */
-export function ExtraPlotSection(): ReactNode {
+export function ExtraPlotSection({ hasButton }: { hasButton: boolean }): ReactNode {
   const { t } = useLocale();
   const associationId = useAccount().data?.association?.id;
   const applications = selectCurrentPlotApplications(
@@ -39,12 +40,14 @@ export function ExtraPlotSection(): ReactNode {
           ))}
         </Section>
       )}
-      <Button
-        label={t('applications.extraPlot.title')}
-        icon={Plus}
-        variant="secondary"
-        onPress={() => router.navigate('/extra-plot')}
-      />
+      {hasButton && (
+        <Button
+          label={t('applications.extraPlot.title')}
+          icon={Plus}
+          variant="secondary"
+          onPress={() => router.navigate('/extra-plot')}
+        />
+      )}
     </View>
   );
 }
@@ -66,8 +69,15 @@ function ApplicationRow({
         subtitle={formatDayAndTime(decidedAt ?? createdAt, language)}
         leading={<IconTile icon={icon} tone={tone} />}
         trailing={<Badge label={t(`applications.statuses.${status}`)} tone={tone} />}
-        isLast={isLast || !!reason}
+        isLast={isLast || !!reason || status === 'pending'}
       />
+      {status === 'pending' && (
+        <RowFooter isLast={isLast}>
+          <View className="-mt-3 items-start">
+            <WithdrawButton application={application} size="inline" />
+          </View>
+        </RowFooter>
+      )}
       {!!reason && (
         <Notice
           text={`${t('applications.reason')}: ${reason}`}

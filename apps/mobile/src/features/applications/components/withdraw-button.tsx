@@ -2,16 +2,18 @@ import type { Application } from '@kalitka/api-types';
 import { type ReactNode, useState } from 'react';
 
 import { describeError } from '@/shared/api/request-error';
-import { Button } from '@/shared/components/ui/button';
+import { Button, type ButtonProps } from '@/shared/components/ui/button';
 import { Sheet } from '@/shared/components/ui/sheet';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import { useWithdrawal } from '../lib/use-withdrawal';
 
-export function WithdrawButton({ application }: { application: Application }): ReactNode {
+type WithdrawButtonProps = Pick<ButtonProps, 'size'> & { application: Application };
+
+export function WithdrawButton({ application, size }: WithdrawButtonProps): ReactNode {
   const { t } = useLocale();
   const [isReviewing, setIsReviewing] = useState(false);
-  const withdrawal = useWithdrawal(application.id);
+  const withdrawal = useWithdrawal(application);
 
   function closeReview(): void {
     // The sheet stays open until the response, so that a failure is seen.
@@ -25,12 +27,17 @@ export function WithdrawButton({ application }: { application: Application }): R
       <Button
         label={t('applications.withdraw.action')}
         variant="plain"
+        size={size}
         onPress={() => setIsReviewing(true)}
       />
       <Sheet
         isVisible={isReviewing}
         title={t('applications.withdraw.title')}
-        text={t('applications.withdraw.text', { name: application.association.name })}
+        text={
+          application.kind === 'join'
+            ? t('applications.withdraw.text', { name: application.association.name })
+            : t('applications.withdraw.plotText', { number: application.plotNumbers })
+        }
         action={{
           label: t('applications.withdraw.confirm'),
           variant: 'danger',

@@ -17,9 +17,7 @@ export const statusStyles: Record<ApplicationStatus, { icon: LucideIcon; tone: T
 
 /** "Plot 31", or "Plots 31, 32" for a list. `plotNumbers` is free text. */
 export function formatPlotNumbers(t: TFunction, plotNumbers: string): string {
-  return /[,;]/.test(plotNumbers)
-    ? t('applications.plots', { numbers: plotNumbers })
-    : t('common.plot', { number: plotNumbers });
+  return t(/[,;]/.test(plotNumbers) ? 'common.plots' : 'common.plot', { number: plotNumbers });
 }
 
 /** "Today, 09:30". */

@@ -1,3 +1,4 @@
+import type { Application } from '@kalitka/api-types';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
@@ -5,8 +6,11 @@ import { withdrawApplication } from '../services/applications-api';
 import { findLatestJoinApplication } from './current-applications';
 import { applicationsQuery } from './queries';
 
-/** Withdraws a join application and leaves the applicant at the search. */
-export function useWithdrawal(applicationId: string): UseMutationResult<void, Error, void> {
+/** Withdraws a pending application. An applicant is left at the search. */
+export function useWithdrawal({
+  id: applicationId,
+  kind,
+}: Application): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   const { queryKey } = applicationsQuery;
   return useMutation({
@@ -16,7 +20,7 @@ export function useWithdrawal(applicationId: string): UseMutationResult<void, Er
         applications.filter(({ id }) => id !== applicationId),
       );
       // The start screen shows an earlier rejection instead of the search.
-      if (findLatestJoinApplication(remaining)?.status === 'rejected') {
+      if (kind === 'join' && findLatestJoinApplication(remaining)?.status === 'rejected') {
         router.navigate('/find-association');
       }
     },

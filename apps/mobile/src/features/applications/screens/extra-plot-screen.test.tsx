@@ -1,7 +1,8 @@
 import { buildApplication } from '@test/application-fixtures';
-import { mockJson } from '@test/mock-server';
+import { mockJson, mockRoute } from '@test/mock-server';
 import { fillField, pressButton, renderSignedInApp } from '@test/render-app';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 const pending = buildApplication({ kind: 'extra_plot', plotNumbers: '47a' });
 
@@ -38,4 +39,22 @@ it('prefills the form from a rejected application', async () => {
   await pressButton('Apply again');
 
   expect(await screen.findByLabelText('Plot number')).toHaveDisplayValue('47a');
+});
+
+it('withdraws a pending application and stays on My plot', async () => {
+  mockJson('get', '/applications', { items: [pending] });
+  const requests = mockRoute(
+    'delete',
+    `/applications/${pending.id}`,
+    () => new HttpResponse(null, { status: 204 }),
+  );
+  await renderSignedInApp('/plot');
+  await pressButton('Withdraw the application');
+  mockJson('get', '/applications', { items: [] });
+
+  await pressButton('Withdraw');
+
+  await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
+  expect(screen.getByRole('button', { name: 'Another plot of mine' })).toBeOnTheScreen();
+  expect(requests).toHaveLength(1);
 });

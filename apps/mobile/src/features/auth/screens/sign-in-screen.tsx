@@ -10,25 +10,29 @@ import { ErrorNotice } from '@/shared/components/ui/notice';
 import { Text } from '@/shared/components/ui/text';
 import { PasswordField } from '@/shared/components/ui/text-field';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
 
 import { EmailField } from '../components/email-field';
 import { useCredentialsForm } from '../lib/use-credentials-form';
 
 export function SignInScreen(): ReactNode {
   const { t } = useLocale();
+  const { isLargeText } = useTheme();
   const { form, submit, isSubmitting, formError } = useCredentialsForm('signIn');
   return (
     <ScrollScreen>
-      <View className="items-center gap-1.5 pb-4 pt-14">
+      <View className={`items-center gap-1.5 ${isLargeText ? 'pt-2' : 'pb-4 pt-14'}`}>
         <View className="pb-3">
           <Logo size="hero" />
         </View>
         <Text variant="title" role="heading">
           {t('common.appName')}
         </Text>
-        <Text color="mutedText" align="center">
-          {t('auth.tagline')}
-        </Text>
+        {!isLargeText && (
+          <Text color="mutedText" align="center">
+            {t('auth.tagline')}
+          </Text>
+        )}
       </View>
       <AccountDeletedNotice />
       <EmailField

@@ -57,9 +57,7 @@ export function BreakdownCard({ breakdown }: { breakdown: AccrualBreakdown }): R
         <Text variant="heading">
           {t(outstandingKop < 0 ? 'billing.breakdown.reducesDebt' : 'billing.breakdown.leftToPay')}
         </Text>
-        <Text variant="heading" isTabular>
-          {formatMoney(outstandingKop, language)}
-        </Text>
+        <Text variant="heading">{formatMoney(outstandingKop, language)}</Text>
       </View>
     </Card>
   );
@@ -75,7 +73,7 @@ function Line({ title, details, amount, color }: LineProps): ReactNode {
         <View className={isLargeText ? '' : 'flex-1'}>
           <Text variant="bodyStrong">{title}</Text>
         </View>
-        <Text variant="bodyStrong" color={color} isTabular>
+        <Text variant="bodyStrong" color={color}>
           {amount}
         </Text>
       </View>

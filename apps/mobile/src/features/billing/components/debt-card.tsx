@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { LargeAmount } from '@/shared/components/ui/amount';
 import { Button } from '@/shared/components/ui/button';
+import { DetailsText } from '@/shared/components/ui/details-text';
 import { Text } from '@/shared/components/ui/text';
 import { formatMoney } from '@/shared/format/numbers';
 import { useLocale } from '@/shared/i18n/use-locale';
@@ -34,9 +35,9 @@ export function DebtCard({ plots }: { plots: Plot[] }): ReactNode {
       <DebtCardScenery hasDetails={hasSceneryDetails} />
       <View className="gap-4 p-5">
         <View accessible className={`gap-0.5 ${hasSceneryDetails ? 'pr-16' : ''}`}>
-          <Text variant="label" color="onBrandMuted">
+          <DetailsText color="onBrandMuted">
             {t('billing.totalDebt', { count: plots.length })}
-          </Text>
+          </DetailsText>
           <LargeAmount amountKop={debtKop} color="onBrand" kopeckColor="onBrandMuted" />
           {lines.map((line) => (
             <Text key={line} variant="label" color="onBrand">

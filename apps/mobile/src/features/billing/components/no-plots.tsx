@@ -6,7 +6,7 @@ import { EmptyState } from '@/shared/components/ui/empty-state';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 /** Shown in place of a debt, which would read as "nothing to pay". */
-export function NoPlots({ hasAction = true }: { hasAction?: boolean }): ReactNode {
+export function NoPlots(): ReactNode {
   const { t } = useLocale();
   const action = {
     label: t('billing.noPlots.action'),
@@ -17,7 +17,7 @@ export function NoPlots({ hasAction = true }: { hasAction?: boolean }): ReactNod
       icon={Fence}
       title={t('billing.noPlots.title')}
       text={t('billing.noPlots.text')}
-      action={hasAction ? action : undefined}
+      action={action}
     />
   );
 }

@@ -11,6 +11,7 @@ import { ScreenActions, ScrollScreen } from '@/shared/components/screen/scroll-s
 import { LargeAmount } from '@/shared/components/ui/amount';
 import { Badge } from '@/shared/components/ui/badge';
 import { Button } from '@/shared/components/ui/button';
+import { DetailsText } from '@/shared/components/ui/details-text';
 import { Notice } from '@/shared/components/ui/notice';
 import { Section } from '@/shared/components/ui/section';
 import { SkeletonShape } from '@/shared/components/ui/skeleton';
@@ -87,13 +88,13 @@ function AccrualSummary({
           {accrual.item}
         </Text>
       )}
-      <Text variant="label" color="mutedText" align="center">
+      <DetailsText color="mutedText" align="center">
         {joinDetails(
           accrual.outstandingKop > 0 && t('billing.breakdown.leftToPay'),
           plot && t('common.plot', { number: plot.number }),
           formatPeriod(accrual.period, accrual.periodKind, language),
         )}
-      </Text>
+      </DetailsText>
       <LargeAmount
         amountKop={status === 'paid' ? accrual.paidKop : accrual.outstandingKop}
         align="center"

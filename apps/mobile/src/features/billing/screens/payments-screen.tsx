@@ -9,6 +9,7 @@ import { useAccount } from '@/features/account';
 import { flattenPages } from '@/shared/api/paging';
 import { StackHeader } from '@/shared/components/screen/header';
 import { ListScreen } from '@/shared/components/screen/list-screen';
+import { hasUsableData } from '@/shared/components/screen/screen-query';
 import { EmptyState } from '@/shared/components/ui/empty-state';
 import { Notice } from '@/shared/components/ui/notice';
 import { Section } from '@/shared/components/ui/section';
@@ -44,7 +45,7 @@ export function PaymentsScreen(): ReactNode {
             allLabel={t('billing.payments.allPlots')}
             onSelect={setSelectedPlotId}
           />
-          {!!cutoffDate && (
+          {!!cutoffDate && hasUsableData(payments) && (
             <Notice
               icon={CalendarCheck}
               text={t('billing.payments.cutoff', { date: formatDate(cutoffDate, language) })}

@@ -20,7 +20,7 @@ export function UploadProgress({ progress }: { progress: number | undefined }): 
       aria-valuenow={percent}
       className="gap-1.5 px-1"
     >
-      <Text variant="label" color="mutedText" isTabular>
+      <Text variant="label" color="mutedText">
         {label}
       </Text>
       <View className="h-1.5 overflow-hidden rounded-full bg-border">

@@ -10,6 +10,7 @@ import { formatDecimal } from '@/shared/format/numbers';
 import { joinDetails } from '@/shared/format/text';
 import type { Language } from '@/shared/i18n/i18n';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
 
 const BYTES_PER_KILOBYTE = 1024;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -24,10 +25,11 @@ type FileSummaryProps = {
 /** A file's name, kind and size, the same before and after it is sent. */
 export function FileSummary({ file, tile, trailing }: FileSummaryProps): ReactNode {
   const { t, language } = useLocale();
+  const { isLargeText } = useTheme();
   const kind = file.contentType === 'application/pdf' ? 'pdf' : 'photo';
   return (
     <View className="flex-row items-center gap-2.5 rounded-tile border border-border bg-surface p-2">
-      {tile ?? <IconTile icon={FileText} tone="danger" />}
+      {tile ?? (!isLargeText && <IconTile icon={FileText} tone="danger" />)}
       <View className="shrink grow pr-1">
         <Text variant="labelStrong" numberOfLines={2}>
           {file.name}

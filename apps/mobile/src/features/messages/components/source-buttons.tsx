@@ -40,7 +40,7 @@ export function SourceButtons({
           aria-busy={source === activeSource}
           disabled={isDisabled}
           onPress={() => onSelect(source)}
-          className={`grow items-center gap-1 rounded-input bg-muted p-2.5 active:opacity-70 ${isLargeText ? '' : 'basis-0'}`}
+          className={`grow items-center gap-1 rounded-input bg-muted px-1.5 py-2.5 active:opacity-70 ${isLargeText ? '' : 'basis-0'}`}
         >
           <View className="h-6 justify-center">
             {source === activeSource ? (

@@ -11,6 +11,7 @@ import { Text } from '@/shared/components/ui/text';
 import { formatDay, formatTime } from '@/shared/format/dates';
 import { createPreview } from '@/shared/format/preview';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
 
 import { openThread } from '../lib/open-thread';
 
@@ -21,6 +22,7 @@ export const ThreadRow = memo(function ThreadRow({
   isLast,
 }: ThreadRowProps): ReactNode {
   const { t, language } = useLocale();
+  const { isLargeText } = useTheme();
   const hasUnread = unreadCount > 0;
   const preview = createPreview(lastMessage.text || (lastMessage.attachment?.name ?? ''));
   const formatUpdate = isToday(Date.parse(updatedAt)) ? formatTime : formatDay;
@@ -31,7 +33,7 @@ export const ThreadRow = memo(function ThreadRow({
       titleLines={3}
       subtitle={`${t(`messages.authors.${lastMessage.author}`)}: ${preview}`}
       subtitleColor={hasUnread ? 'text' : 'mutedText'}
-      subtitleLines={2}
+      subtitleLines={isLargeText ? 2 : 1}
       trailing={
         <>
           <Text variant="label" color="mutedText">

@@ -36,9 +36,11 @@ export function ThreadScreen(): ReactNode {
   if (!hasUsableData(query)) {
     return (
       <ScrollScreen header={header}>
-        <QueryContent query={query} skeleton={<ThreadSkeleton />}>
-          {() => null}
-        </QueryContent>
+        <View className="grow justify-end">
+          <QueryContent query={query} skeleton={<ThreadSkeleton />}>
+            {() => null}
+          </QueryContent>
+        </View>
       </ScrollScreen>
     );
   }
@@ -50,7 +52,7 @@ export function ThreadScreen(): ReactNode {
         keyboardVerticalOffset={KEYBOARD_GAP - bottomInset}
         style={{ flex: 1 }}
       >
-        <View className="px-gutter">
+        <View className="border-b border-border px-gutter pb-1">
           <SavedDataBanner queries={[query]} />
         </View>
         <View className="flex-1">

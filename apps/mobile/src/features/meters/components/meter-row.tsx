@@ -1,11 +1,13 @@
 import type { Meter } from '@kalitka/api-types';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Badge } from '@/shared/components/ui/badge';
 import { Row, type RowProps } from '@/shared/components/ui/row';
 import { Text } from '@/shared/components/ui/text';
 import { formatDay } from '@/shared/format/dates';
 import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
 
 import { formatQuantity } from '../lib/meter-labels';
 import { openHistory } from '../lib/navigation';
@@ -20,12 +22,14 @@ type MeterRowProps = Pick<RowProps, 'isLast' | 'hasChevron'> & {
 
 export function MeterRow({ meter, hasDraft = false, ...rowProps }: MeterRowProps): ReactNode {
   const { t } = useLocale();
+  const { isLargeText } = useTheme();
   return (
     <Row
       {...rowProps}
       leading={<MeterTile meter={meter} />}
       title={t(`meters.types.${meter.type}`)}
       subtitle={t('meters.serial', { serial: meter.serial })}
+      subtitleLines={isLargeText ? undefined : 1}
       trailing={
         hasDraft ? (
           <Badge label={t('meters.draft.badge')} tone="warning" />
@@ -40,14 +44,13 @@ export function MeterRow({ meter, hasDraft = false, ...rowProps }: MeterRowProps
 
 function LatestReading({ meter }: { meter: Meter }): ReactNode {
   const { t, language } = useLocale();
+  const { isLargeText } = useTheme();
   const reading = meter.latestReading;
   const caption = reading ? formatDay(reading.date, language) : t('meters.noReading');
   return (
-    <>
+    <View className={`max-w-full gap-0.5 ${isLargeText ? 'items-start' : 'items-end'}`}>
       {reading && (
-        <Text variant="bodyStrong" isTabular>
-          {formatQuantity(reading.value, meter.type, language)}
-        </Text>
+        <Text variant="bodyStrong">{formatQuantity(reading.value, meter.type, language)}</Text>
       )}
       {meter.archived ? (
         <Badge label={t('meters.archived')} />
@@ -58,6 +61,6 @@ function LatestReading({ meter }: { meter: Meter }): ReactNode {
           {caption}
         </Text>
       )}
-    </>
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { PhotoViewer, UploadThumbnail } from '@/features/files';
 import { Icon, IconTile } from '@/shared/components/ui/icon';
-import { Row } from '@/shared/components/ui/row';
+import { Row, RowFooter } from '@/shared/components/ui/row';
 import { Text } from '@/shared/components/ui/text';
 import { formatDay } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
@@ -52,14 +52,13 @@ export const ReadingRow = memo(function ReadingRow({
         onPress={photoId ? () => setIsPhotoOpen(true) : undefined}
       />
       {!!reason && (
-        <View className="flex-row gap-3.5">
-          {!isLargeText && <View className="w-tile" />}
-          <View className={`-mt-2 flex-1 pb-3 ${isLast ? '' : 'border-b border-border'}`}>
+        <RowFooter isLast={isLast}>
+          <View className="-mt-2 pb-3">
             <Text variant="label" color="danger">
               {reason}
             </Text>
           </View>
-        </View>
+        </RowFooter>
       )}
       {photoId && isPhotoOpen && (
         <PhotoViewer

@@ -7,6 +7,7 @@ import { NoPlots, plotsQuery } from '@/features/billing';
 import { StackHeader } from '@/shared/components/screen/header';
 import { QueryContent } from '@/shared/components/screen/query-content';
 import { ScrollScreen } from '@/shared/components/screen/scroll-screen';
+import { RowFooter } from '@/shared/components/ui/row';
 import { Section } from '@/shared/components/ui/section';
 import { SkeletonRows, SkeletonShape } from '@/shared/components/ui/skeleton';
 import { useLocale } from '@/shared/i18n/use-locale';
@@ -47,18 +48,35 @@ function MeterList({ plots, meters }: { plots: Plot[]; meters: Meter[] }): React
   if (plots.length === 0) return <NoPlots />;
   if (meters.length === 0) return <NoMeters plots={plots} />;
   const hasMeters = (plot: Plot): boolean => meters.some(({ plotId }) => plotId === plot.id);
-  const sortedPlots = [...plots].sort((a, b) => Number(hasMeters(b)) - Number(hasMeters(a)));
-  return sortedPlots.map((plot) => {
-    const plotMeters = selectPlotMeters(meters, plot.id);
-    return (
-      <Section key={plot.id} title={t('common.plot', { number: plot.number })}>
-        {plotMeters.every((meter) => meter.archived) && <NoMeters plots={[plot]} isSection />}
-        {plotMeters.map((meter, index) => (
-          <MeterEntry key={meter.id} meter={meter} isLast={index === plotMeters.length - 1} />
-        ))}
-      </Section>
-    );
-  });
+  const plotsWithoutMeters = plots.filter((plot) => !hasMeters(plot));
+  return (
+    <>
+      {plots.filter(hasMeters).map((plot) => (
+        <PlotMeters key={plot.id} plot={plot} meters={selectPlotMeters(meters, plot.id)} />
+      ))}
+      {plotsWithoutMeters.length > 0 && (
+        <Section
+          title={t(plotsWithoutMeters.length > 1 ? 'common.plots' : 'common.plot', {
+            number: plotsWithoutMeters.map((plot) => plot.number).join(', '),
+          })}
+        >
+          <NoMeters plots={plotsWithoutMeters} isSection />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function PlotMeters({ plot, meters }: { plot: Plot; meters: Meter[] }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Section title={t('common.plot', { number: plot.number })}>
+      {meters.every((meter) => meter.archived) && <NoMeters plots={[plot]} isSection />}
+      {meters.map((meter, index) => (
+        <MeterEntry key={meter.id} meter={meter} isLast={index === meters.length - 1} />
+      ))}
+    </Section>
+  );
 }
 
 function MeterEntry({ meter, isLast }: { meter: Meter; isLast: boolean }): ReactNode {
@@ -66,13 +84,12 @@ function MeterEntry({ meter, isLast }: { meter: Meter; isLast: boolean }): React
   return (
     <View>
       <MeterRow meter={meter} hasChevron={!isLargeText} isLast />
-      <View className="flex-row gap-3.5">
-        {!isLargeText && <View className="w-tile" />}
-        <View className={`flex-1 gap-2 ${isLast ? '' : 'border-b border-border pb-4'}`}>
+      <RowFooter isLast={isLast}>
+        <View className={`gap-2 ${isLast ? '' : 'pb-4'}`}>
           <DraftNotice meter={meter} />
           {!meter.archived && <OpenFormButton meter={meter} isInList />}
         </View>
-      </View>
+      </RowFooter>
     </View>
   );
 }

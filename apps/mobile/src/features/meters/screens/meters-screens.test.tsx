@@ -1,3 +1,4 @@
+import { buildPlot } from '@test/fixtures';
 import { buildMeter, buildReading, getPastDate, mockMeter } from '@test/meter-fixtures';
 import { mockJson } from '@test/mock-server';
 import { pressButton, renderSignedInApp, setOnline, waitForSavedCache } from '@test/render-app';
@@ -27,6 +28,16 @@ describe('Meters', () => {
 
     expect(await screen.findByText('Replaced')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Submit reading/ })).toBeNull();
+  });
+
+  it('lists the plots without meters together', async () => {
+    const otherPlots = ['7', '8'].map((number) => buildPlot({ id: `plot-${number}`, number }));
+    mockJson('get', '/plots', { items: [buildPlot(), ...otherPlots] });
+    mockMeter();
+    await renderSignedInApp('/meters');
+
+    expect(await screen.findByRole('heading', { name: 'Plots 7, 8' })).toBeOnTheScreen();
+    expect(screen.getAllByText('No meters registered, ask the board')).toHaveLength(1);
   });
 
   it('opens a prefilled question when there are no meters', async () => {

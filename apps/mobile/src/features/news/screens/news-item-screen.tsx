@@ -37,7 +37,7 @@ export function NewsItemScreen(): ReactNode {
             <EventRows item={item} />
             <LinkedText text={item.body} />
             <ScreenActions>
-              <BoardPhoneRow />
+              <BoardPhoneRow isLast />
             </ScreenActions>
           </>
         )}

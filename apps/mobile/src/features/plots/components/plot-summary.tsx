@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { LargeAmount } from '@/shared/components/ui/amount';
 import { Button } from '@/shared/components/ui/button';
-import { Text } from '@/shared/components/ui/text';
+import { DetailsText } from '@/shared/components/ui/details-text';
 import { formatDecimal } from '@/shared/format/numbers';
 import { joinDetails } from '@/shared/format/text';
 import { useLocale } from '@/shared/i18n/use-locale';
@@ -18,13 +18,13 @@ export function PlotSummary({ plot }: { plot: Plot }): ReactNode {
   return (
     <View className={`gap-3 pt-1 ${isLargeText ? '' : 'flex-row items-center'}`}>
       <View accessible className={isLargeText ? '' : 'flex-1'}>
-        <Text variant="label" color="mutedText">
+        <DetailsText color="mutedText">
           {joinDetails(
             t('common.plot', { number: plot.number }),
             t('billing.area', { area: formatDecimal(plot.areaM2, language) }),
             t(isOverpaid ? 'billing.overpaid' : 'billing.debt'),
           )}
-        </Text>
+        </DetailsText>
         <LargeAmount amountKop={Math.abs(plot.debtKop)} color={isOverpaid ? 'primary' : 'text'} />
       </View>
       <Button

@@ -39,9 +39,9 @@ export function PlotScreen(): ReactNode {
                 <DocumentsSection documents={plot.documents} />
               </>
             ) : (
-              <NoPlots hasAction={false} />
+              <NoPlots />
             )}
-            <ExtraPlotSection />
+            <ExtraPlotSection hasButton={plot !== undefined} />
           </>
         )}
       </QueryContent>

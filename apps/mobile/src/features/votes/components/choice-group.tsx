@@ -14,12 +14,12 @@ import { CHOICES } from '../lib/vote-rules';
 // The check mark takes the place of padding, so that selecting an option moves no other.
 const optionStyles = {
   enabled: {
-    selected: { className: 'bg-primary px-2', color: 'onPrimary' },
-    unselected: { className: 'bg-muted px-5', color: 'text' },
+    selected: { className: 'bg-primary px-0.5', color: 'onPrimary' },
+    unselected: { className: 'bg-muted px-3.5', color: 'text' },
   },
   disabled: {
-    selected: { className: 'bg-primary-soft px-2', color: 'primary' },
-    unselected: { className: 'bg-muted px-5 opacity-60', color: 'mutedText' },
+    selected: { className: 'bg-primary-soft px-0.5', color: 'primary' },
+    unselected: { className: 'bg-muted px-3.5 opacity-60', color: 'mutedText' },
   },
 } as const;
 
@@ -44,7 +44,7 @@ export function ChoiceGroup({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`gap-2 ${isLargeText ? '' : 'flex-row flex-wrap'}`}
+      className={isLargeText ? 'gap-2' : 'flex-row flex-wrap gap-1.5'}
     >
       {CHOICES.map((choice) => {
         const isSelected = choice === selectedChoice;
@@ -59,7 +59,7 @@ export function ChoiceGroup({
               playSelectionFeedback();
               onSelect(choice);
             }}
-            className={`min-h-button grow flex-row items-center justify-center gap-1.5 rounded-input py-2 active:opacity-70 ${className}`}
+            className={`min-h-button min-w-20 grow flex-row items-center justify-center gap-1.5 rounded-input py-2 active:opacity-70 ${className}`}
           >
             {isSelected && <Icon icon={Check} color={color} size="small" />}
             <Text variant="labelStrong" color={color}>

@@ -7,8 +7,8 @@ import { formatDecimal } from '@/shared/format/numbers';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { useTheme } from '@/shared/theme/theme';
 
-import { formatQuestion } from '../lib/format-question';
 import { CHOICES } from '../lib/vote-rules';
+import { QuestionText } from './question-text';
 
 const fillClassNames: Record<Choice, string> = {
   for: 'bg-primary',
@@ -29,7 +29,7 @@ export function QuestionResult({ question, index, ownChoice }: QuestionResultPro
   const segments = counts.filter(({ count }) => count > 0);
   return (
     <View className="gap-2.5 border-b border-border pb-4 pt-1">
-      <Text variant="bodyStrong">{formatQuestion(question, index)}</Text>
+      <QuestionText question={question} index={index} />
       <View aria-hidden className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full bg-muted">
         {segments.map(({ choice, count }) => (
           <View

@@ -13,11 +13,11 @@ import { Text } from '@/shared/components/ui/text';
 import { formatDateTime } from '@/shared/format/dates';
 import { useLocale } from '@/shared/i18n/use-locale';
 
-import { formatQuestion } from '../lib/format-question';
 import { useBallotForm } from '../lib/use-ballot-form';
 import { useVotePhase } from '../lib/use-vote-phase';
 import { getBallotChoices, getRestriction } from '../lib/vote-rules';
 import { ChoiceGroup } from './choice-group';
+import { QuestionText } from './question-text';
 import { RestrictionNotice } from './restriction-notice';
 import { ReviewSheet } from './review-sheet';
 import { VoteHeading } from './vote-heading';
@@ -62,7 +62,7 @@ export function VoteBallot({ vote }: { vote: Vote }): ReactNode {
       {!ownBallot && restriction && <RestrictionNotice vote={vote} restriction={restriction} />}
       {questions.map((question, index) => (
         <View key={question.id} className="gap-3 border-t border-border pb-1 pt-4">
-          <Text variant="bodyStrong">{formatQuestion(question, index)}</Text>
+          <QuestionText question={question} index={index} />
           <ChoiceGroup
             label={question.text}
             selectedChoice={choices[question.id]}

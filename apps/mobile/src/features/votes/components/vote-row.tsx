@@ -58,7 +58,7 @@ export const VoteRow = memo(function VoteRow({
       subtitle={
         isSummary
           ? joinDetails(t(isVoted ? 'votes.voted' : 'votes.voteTitle'), period)
-          : `${t('votes.questionCount', { count: vote.questions.length })}\n${period}`
+          : joinDetails(t('votes.questionCount', { count: vote.questions.length }), period)
       }
       trailing={isSummary ? undefined : renderBadge()}
       hasChevron={isSummary}

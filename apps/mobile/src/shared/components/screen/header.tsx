@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/shared/components/ui/button';
+import { DetailsText } from '@/shared/components/ui/details-text';
 import { Text } from '@/shared/components/ui/text';
 import { useLocale } from '@/shared/i18n/use-locale';
 import { goBack } from '@/shared/lib/navigation';
@@ -13,17 +14,17 @@ export function StackHeader({ title }: { title: string }): ReactNode {
   const { t } = useLocale();
   const { isLargeText } = useTheme();
   return (
-    <View className="min-h-header flex-row items-center px-2">
+    <View className="min-h-header flex-row items-center px-2 py-1">
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
       <View className={`flex-1 ${isLargeText ? 'pr-3' : 'pr-touch'}`}>
-        <Text
+        <DetailsText
           variant="heading"
           role="heading"
           align={isLargeText ? 'left' : 'center'}
           numberOfLines={2}
         >
           {title}
-        </Text>
+        </DetailsText>
       </View>
     </View>
   );
@@ -38,7 +39,7 @@ export function RootHeader({
   trailing?: ReactNode;
 }): ReactNode {
   return (
-    <View className="min-h-header flex-row items-center justify-between gap-3 px-gutter">
+    <View className="min-h-header flex-row items-center justify-between gap-3 px-gutter py-1">
       <Text variant="title" role="heading">
         {title}
       </Text>

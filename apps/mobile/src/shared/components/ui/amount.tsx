@@ -65,7 +65,7 @@ export function LargeAmount({
 export function Amount({ amountKop, color }: { amountKop: number; color?: ColorName }): ReactNode {
   const { language } = useLocale();
   return (
-    <Text variant="bodyStrong" color={color} isTabular>
+    <Text variant="bodyStrong" color={color}>
       {formatMoney(amountKop, language)}
     </Text>
   );

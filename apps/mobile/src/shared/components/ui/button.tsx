@@ -19,7 +19,7 @@ const variants = {
 const disabledVariant = { className: 'bg-muted', color: 'mutedText' } as const;
 
 const sizeClassNames = {
-  regular: 'min-h-button min-w-24 px-5',
+  regular: 'min-h-button min-w-24 px-4',
   compact: 'min-h-touch px-4',
   inline: 'min-h-touch',
 };
@@ -64,7 +64,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && !isLargeText && <Icon icon={icon} color={color} />}
-      <Text variant="bodyStrong" color={color} align="center">
+      <Text variant="bodyStrong" color={color} align={size === 'inline' ? 'left' : 'center'}>
         {label}
       </Text>
     </Pressable>

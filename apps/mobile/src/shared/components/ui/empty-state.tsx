@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '@/shared/theme/theme';
 import type { Tone } from '@/shared/theme/tones';
 
 import { Button, type ButtonProps } from './button';
@@ -24,9 +25,13 @@ export function EmptyState({
   tone = 'primary',
   action,
 }: EmptyStateProps): ReactNode {
+  // Large text needs the icon's space to keep the action on a small screen.
+  const { isLargeText } = useTheme();
   return (
-    <View className="grow items-center justify-center gap-5 px-2 py-8">
-      <IconTile icon={icon} tone={tone} size="hero" />
+    <View
+      className={`grow items-center justify-center gap-5 ${isLargeText ? 'py-3' : 'px-5 py-8'}`}
+    >
+      <IconTile icon={icon} tone={tone} size={isLargeText ? 'row' : 'hero'} />
       <View className="items-center gap-2 self-stretch">
         <Text variant="heading" role="heading" align="center">
           {title}
@@ -38,7 +43,7 @@ export function EmptyState({
         )}
       </View>
       {action && (
-        <View className="min-w-[66%] max-w-full">
+        <View className={isLargeText ? 'self-stretch' : 'min-w-[70%] max-w-full'}>
           <Button {...action} />
         </View>
       )}

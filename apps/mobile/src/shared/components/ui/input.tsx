@@ -1,13 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useLocale } from '@/shared/i18n/use-locale';
-import { useAnnouncement } from '@/shared/lib/use-announcement';
 import { getTextStyle, type TextVariant, useTheme } from '@/shared/theme/theme';
 
-import { Icon } from './icon';
-import { Text } from './text';
+import { InlineError } from './inline-error';
 
 export type InputProps = Omit<TextInputProps, 'style' | 'className'> & {
   /** Read by screen readers; TextField also shows it. */
@@ -72,19 +69,7 @@ export function Input({
         />
         {trailing}
       </View>
-      {!!error && <FieldError message={error} />}
-    </View>
-  );
-}
-
-function FieldError({ message }: { message: string }): ReactNode {
-  useAnnouncement(message);
-  return (
-    <View className="flex-row gap-1.5 px-1">
-      <Icon icon={CircleAlert} color="danger" size="small" />
-      <Text variant="label" color="danger" role="alert">
-        {message}
-      </Text>
+      {!!error && <InlineError message={error} />}
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function Notice({
   useAnnouncement(isAlert ? text : undefined);
   return (
     <View
-      className={`flex-row gap-2.5 rounded-tile px-3.5 pt-3 ${action ? '' : 'pb-3'} ${fillClassName}`}
+      className={`flex-row gap-2.5 rounded-tile px-3.5 pt-3 ${action ? 'pb-0.5' : 'pb-3'} ${fillClassName}`}
     >
       {!isLargeText && <Icon icon={icon} color={color} size="small" />}
       <View className="flex-1 items-start">

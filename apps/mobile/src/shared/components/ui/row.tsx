@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { type ColorName, useTheme } from '@/shared/theme/theme';
 
+import { DetailsText } from './details-text';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -49,9 +50,9 @@ export function Row({
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="label" color={subtitleColor} numberOfLines={subtitleLines}>
+            <DetailsText color={subtitleColor} numberOfLines={subtitleLines}>
               {subtitle}
-            </Text>
+            </DetailsText>
           )}
           {trailing && isLargeText && (
             <View className="flex-row flex-wrap items-center gap-2 pt-1">{trailing}</View>
@@ -72,5 +73,16 @@ export function Row({
     </Pressable>
   ) : (
     <View className="flex-row items-center gap-3.5">{content}</View>
+  );
+}
+
+/** Continues a Row under its text, and draws the hairline in its place. Give that Row `isLast`. */
+export function RowFooter({ isLast, children }: PropsWithChildren<{ isLast: boolean }>): ReactNode {
+  const { isLargeText } = useTheme();
+  return (
+    <View className="flex-row gap-3.5">
+      {!isLargeText && <View className="w-tile" />}
+      <View className={`flex-1 ${isLast ? '' : 'border-b border-border'}`}>{children}</View>
+    </View>
   );
 }

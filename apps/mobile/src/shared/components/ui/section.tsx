@@ -17,10 +17,15 @@ export function Section({ title, detail, onShowAll, children }: SectionProps): R
   const { t } = useLocale();
   return (
     <View>
-      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
+      <View
+        className={`min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3 ${detail ? 'py-1.5' : ''}`}
+      >
+        {/* The title wraps before "All" does, which alone on a line would name nothing. */}
+        <View className={onShowAll ? 'flex-1' : 'max-w-full'}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+        </View>
         {!!detail && (
           <Text variant="labelStrong" color="mutedText">
             {detail}

@@ -6,7 +6,21 @@ import { useTheme } from '@/shared/theme/theme';
 
 import { Text } from './text';
 
-const MAX_FULL_LABELS = 3;
+const MAX_SEGMENTS = 3;
+const MAX_LARGE_TEXT_SEGMENTS = 2;
+
+const appearances = {
+  segments: {
+    listClassName: 'rounded-card bg-muted p-1',
+    selected: { className: 'grow bg-raised px-3', color: 'text' },
+    unselected: { className: 'grow bg-transparent px-3', color: 'mutedText' },
+  },
+  chips: {
+    listClassName: 'gap-2',
+    selected: { className: 'bg-primary px-4', color: 'onPrimary' },
+    unselected: { className: 'bg-muted px-4', color: 'text' },
+  },
+} as const;
 
 type SegmentedControlProps<Value> = {
   /** `shortLabel` replaces the label where space is short. */
@@ -15,17 +29,20 @@ type SegmentedControlProps<Value> = {
   onSelect: (value: Value) => void;
 };
 
-/** Options wrap rather than scroll, so that none is hidden off the screen. */
+/** Too many options for one line become chips. They wrap rather than scroll, so that none is hidden. */
 export function SegmentedControl<Value extends string>({
   options,
   selectedValue,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
-  const isCrowded = options.length > (useTheme().isLargeText ? 1 : MAX_FULL_LABELS);
+  const { isLargeText } = useTheme();
+  const hasChips = options.length > (isLargeText ? MAX_LARGE_TEXT_SEGMENTS : MAX_SEGMENTS);
+  const appearance = hasChips ? appearances.chips : appearances.segments;
   return (
-    <View role="tablist" className="flex-row flex-wrap rounded-card bg-muted p-1">
+    <View role="tablist" className={`flex-row flex-wrap ${appearance.listClassName}`}>
       {options.map(({ value, label, shortLabel }) => {
         const isSelected = value === selectedValue;
+        const { className, color } = isSelected ? appearance.selected : appearance.unselected;
         return (
           <Pressable
             key={value}
@@ -37,15 +54,15 @@ export function SegmentedControl<Value extends string>({
               playSelectionFeedback();
               onSelect(value);
             }}
-            className={`min-h-tile max-w-full grow items-center justify-center rounded-input px-3 py-1 active:opacity-60 ${isSelected ? 'bg-raised' : 'bg-transparent'}`}
+            className={`min-h-tile max-w-full items-center justify-center rounded-input py-1 active:opacity-60 ${className}`}
           >
             <Text
               variant="labelStrong"
-              color={isSelected ? 'text' : 'mutedText'}
+              color={color}
               align="center"
               numberOfLines={shortLabel ? 1 : undefined}
             >
-              {isCrowded ? (shortLabel ?? label) : label}
+              {hasChips || isLargeText ? (shortLabel ?? label) : label}
             </Text>
           </Pressable>
         );

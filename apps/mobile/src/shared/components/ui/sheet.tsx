@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,8 @@ import { useLocale } from '@/shared/i18n/use-locale';
 import { ThemeScope } from '@/shared/theme/theme';
 
 import { Button, type ButtonProps } from './button';
-import { ErrorNotice } from './notice';
+import { InlineError } from './inline-error';
+import { SheetBody } from './sheet-body';
 import { Text } from './text';
 
 type SheetProps = PropsWithChildren<{
@@ -64,25 +65,18 @@ export function Sheet({
             className="shrink overflow-hidden rounded-t-card bg-surface"
             onAccessibilityEscape={onClose}
           >
-            <ScrollView
-              tabIndex={0}
-              className="web:outline-none"
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-            >
-              <View className="gap-3 px-gutter pb-1 pt-6">
-                <Text variant="title" role="heading">
-                  {title}
-                </Text>
-                {!!text && <Text color="mutedText">{text}</Text>}
-                {children}
-              </View>
-            </ScrollView>
+            <SheetBody>
+              <Text variant="title" role="heading">
+                {title}
+              </Text>
+              {!!text && <Text color="mutedText">{text}</Text>}
+              {children}
+            </SheetBody>
             {/* Outside the scroll view, so that large text never hides the way out. */}
             <View className="gap-1 px-gutter pt-3" style={{ paddingBottom: bottomInset }}>
               {!!error && (
                 <View className="pb-2">
-                  <ErrorNotice message={error} />
+                  <InlineError message={error} />
                 </View>
               )}
               {action && <Button {...action} />}

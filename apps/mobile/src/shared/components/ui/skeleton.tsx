@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '@/shared/i18n/use-locale';
+import { useTheme } from '@/shared/theme/theme';
 
 const shapeClassNames = {
   caption: 'h-3.5 w-32 rounded-full',
@@ -25,18 +26,26 @@ export function SkeletonShape({ shape }: { shape: keyof typeof shapeClassNames }
 }
 
 export function SkeletonRows({ count }: { count: number }): ReactNode {
+  const { isLargeText } = useTheme();
   return (
     <View>
-      {Array.from({ length: count }, (_, index) => (
-        <View key={index} className="h-16 flex-row items-center gap-3.5">
-          <View className="h-tile w-tile rounded-tile bg-muted" />
-          <View className="flex-1 gap-2">
-            <View className="h-3.5 w-4/5 rounded-full bg-muted" />
-            <View className="h-3 w-1/2 rounded-full bg-muted" />
+      {Array.from({ length: count }, (_, index) =>
+        isLargeText ? (
+          <View key={index} className="gap-3 py-4">
+            <View className="h-6 w-4/5 rounded-full bg-muted" />
+            <View className="h-6 w-1/2 rounded-full bg-muted" />
           </View>
-          <View className="h-3.5 w-16 rounded-full bg-muted" />
-        </View>
-      ))}
+        ) : (
+          <View key={index} className="h-16 flex-row items-center gap-3.5">
+            <View className="h-tile w-tile rounded-tile bg-muted" />
+            <View className="flex-1 gap-2">
+              <View className="h-3.5 w-4/5 rounded-full bg-muted" />
+              <View className="h-3 w-1/2 rounded-full bg-muted" />
+            </View>
+            <View className="h-3.5 w-16 rounded-full bg-muted" />
+          </View>
+        ),
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ export const en = {
   confirmation: {
     request: 'Confirm your e-mail to vote and get notifications. We sent a link to {{email}}.',
     resend: 'Send again',
+    failed: 'The confirmation link was not sent. {{cause}}',
     sent: 'A new link is on its way to {{email}}. If you do not see it, check the spam folder.',
   },
   statuses: { applicant: 'Applicant', member: 'Member' },
@@ -92,6 +93,7 @@ export const ru = {
     request:
       'Подтвердите почту, чтобы голосовать и получать уведомления. Ссылка отправлена на {{email}}.',
     resend: 'Отправить ещё раз',
+    failed: 'Ссылка для подтверждения почты не отправилась. {{cause}}',
     sent: 'Новая ссылка отправлена на {{email}}. Если письма нет, проверьте папку «Спам».',
   },
   statuses: { applicant: 'Заявитель', member: 'Садовод' },

@@ -1,6 +1,5 @@
 export const en = {
   title: 'Application',
-  plots: 'Plots {{numbers}}',
   reason: "The board's reason",
   applyAgain: 'Apply again',
   chooseAnother: 'Choose another association',
@@ -44,6 +43,7 @@ export const en = {
     action: 'Withdraw the application',
     title: 'Withdraw the application?',
     text: 'The board of {{name}} will no longer see it. You can then apply again, to this association or another.',
+    plotText: 'The board will no longer see your application for plot\u00A0{{number}}.',
     confirm: 'Withdraw',
     cancel: 'Keep waiting',
   },
@@ -58,7 +58,6 @@ export const en = {
 
 export const ru = {
   title: 'Заявка',
-  plots: 'Участки {{numbers}}',
   reason: 'Причина отказа',
   applyAgain: 'Подать заново',
   chooseAnother: 'Выбрать другое СНТ',
@@ -102,6 +101,7 @@ export const ru = {
     action: 'Отозвать заявку',
     title: 'Отозвать заявку?',
     text: 'Правление {{name}} больше её не увидит. Вы сможете подать новую заявку в это или другое товарищество.',
+    plotText: 'Правление больше не увидит вашу заявку на участок\u00A0{{number}}.',
     confirm: 'Отозвать',
     cancel: 'Ждать решения',
   },

@@ -66,7 +66,7 @@ export const en = {
     photo: 'photo',
     taken: 'Taken {{time}}',
     outdated: "Taken {{time}}. It will be recorded with today's date, so update it if you can.",
-    saved: 'Saved on this phone. It will not be sent until you send it.',
+    saved: 'Saved on this phone. Send it yourself when you have a connection.',
     saveFailed: 'Could not save this on the phone. Check that it has free space',
     resume: 'Review and send',
     discard: 'Discard',

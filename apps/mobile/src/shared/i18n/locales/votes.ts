@@ -108,7 +108,7 @@ export const ru = {
     title: 'Итоги',
     quorumMet: 'Кворум есть',
     quorumNotMet: 'Кворума нет',
-    turnout: 'Голосовали {{ballots}} из {{eligible}}',
+    turnout: 'Голосовали {{ballots}}\u00A0из\u00A0{{eligible}}',
     required: 'Нужно {{ballots}} ({{percent}}%)',
     counts: { for: 'За', against: 'Против', abstain: 'Воздержались' },
     ownChoice: 'Ваш голос: {{choice}}',
