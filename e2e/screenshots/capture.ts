@@ -7,6 +7,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { translations } from '../../apps/mobile/src/shared/i18n/translations';
 import { DEMO_PASSWORD, demoEmails } from '../dev/demo-logins';
 import { apiUrl, BUNDLED_API_HOST } from '../support/environment';
+import { findLayoutFaults } from './layout-faults';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const MAX_PAGE_HEIGHT = 2400;
@@ -24,7 +25,7 @@ export type Scene = {
   text: typeof translations.en;
   /** Opens `url` as a demo member: by default the one whose records are in the scene's language. */
   open: (url: string, email?: string | null) => Promise<void>;
-  /** Saves the current screen in both themes and both layouts, and scans it with axe. */
+  /** Saves the current screen in both themes and both layouts, and checks its layout and accessibility. */
   capture: (name: string) => Promise<void>;
 };
 
@@ -130,6 +131,13 @@ async function captureVariants(page: Page, name: string, language: string) {
     await page.setViewportSize(layout.viewport);
     // react-native-web misses a theme change that arrives in the same frame as a resize.
     await waitForPaint(page);
+    expect
+      .soft(await page.evaluate(findLayoutFaults), `${layout.name} layout of ${name}`)
+      .toEqual([]);
+    // A member has scrolled to the control whose result this is.
+    for (const alert of await page.getByRole('alert').all()) {
+      await alert.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    }
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${name}.${language}-${colorScheme}-${layout.name}`);

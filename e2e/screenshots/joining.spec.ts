@@ -154,6 +154,10 @@ defineScene('extra plot', async (scene) => {
   await waitUntilLoaded(page);
   await expect(findText(page, statuses.pending)).toBeVisible();
   await capture('extra-plot-applications');
+  await pressButton(page, text.applications.withdraw.action);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('extra-plot-withdraw');
+  await pressButton(page, text.applications.withdraw.cancel);
   await pressButton(page, extraPlot.title);
   await capture('extra-plot');
   await fillField(page, extraPlot.plotNumber, '47a');
