@@ -13,9 +13,9 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const MAX_PAGE_HEIGHT = 2400;
 
 const layouts = [
-  { name: 'regular', viewport: { width: 390, height: 844 }, fontSize: '16px' },
-  { name: 'large', viewport: { width: 360, height: 640 }, fontSize: '32px' },
-];
+  { name: 'regular', viewport: { width: 390, height: 844 }, fontSize: '16px', alertBlock: 'end' },
+  { name: 'large', viewport: { width: 360, height: 640 }, fontSize: '32px', alertBlock: 'center' },
+] as const;
 const sessions = new Map<string, Promise<Session>>();
 
 export type Scene = {
@@ -136,7 +136,10 @@ async function captureVariants(page: Page, name: string, language: string) {
       .toEqual([]);
     // A member has scrolled to the control whose result this is.
     for (const alert of await page.getByRole('alert').all()) {
-      await alert.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await alert.evaluate(
+        (element, block) => element.scrollIntoView({ block }),
+        layout.alertBlock,
+      );
     }
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });

@@ -17,7 +17,7 @@ export function AssociationHeader(): ReactNode {
     <View className="min-h-header flex-row items-center gap-2.5 px-gutter">
       {!isLargeText && <Logo size="header" />}
       <View className="flex-1">
-        <Text variant="heading" role="heading" numberOfLines={isLargeText ? 1 : 2}>
+        <Text variant="heading" role="heading" numberOfLines={1}>
           {associationName ? shortenAssociationName(associationName) : t('common.appName')}
         </Text>
       </View>

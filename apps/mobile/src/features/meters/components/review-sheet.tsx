@@ -2,6 +2,7 @@ import type { Meter } from '@kalitka/api-types';
 import type { ReactNode } from 'react';
 
 import { Sheet } from '@/shared/components/ui/sheet';
+import { Text } from '@/shared/components/ui/text';
 import { useLocale } from '@/shared/i18n/use-locale';
 
 import { formatQuantity } from '../lib/meter-labels';
@@ -34,7 +35,6 @@ export function ReviewSheet({
     <Sheet
       isVisible={isVisible}
       title={t(warning ? 'meters.review.checkTitle' : 'meters.review.replaceTitle')}
-      text={sentences.filter(Boolean).join(' ')}
       action={{
         label: t(warning ? 'meters.review.confirm' : 'meters.review.replace'),
         onPress: onConfirm,
@@ -56,6 +56,8 @@ export function ReviewSheet({
           color={warning ? 'danger' : 'text'}
         />
       )}
+      {/* After the figures, which large text would otherwise push out of view. */}
+      <Text color="mutedText">{sentences.filter(Boolean).join(' ')}</Text>
     </Sheet>
   );
 }

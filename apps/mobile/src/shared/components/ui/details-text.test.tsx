@@ -23,3 +23,7 @@ it('keeps details that fit on one line', () => {
 it('moves the last detail to its own line when the details wrap', () => {
   expect(renderLines(2)).toBe('Plot 12\u00A0· 600 m²\n5 кВт·ч');
 });
+
+it('gives each detail a line when two lines are too few', () => {
+  expect(renderLines(3)).toBe('Plot 12\n600 m²\n5 кВт·ч');
+});

@@ -18,7 +18,7 @@ export function Section({ title, detail, onShowAll, children }: SectionProps): R
   return (
     <View>
       <View
-        className={`min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3 ${detail ? 'py-1.5' : ''}`}
+        className={`min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3 ${onShowAll ? '' : 'py-1.5'}`}
       >
         {/* The title wraps before "All" does, which alone on a line would name nothing. */}
         <View className={onShowAll ? 'flex-1' : 'max-w-full'}>

@@ -37,11 +37,11 @@ export function SheetBody({ children }: PropsWithChildren): ReactNode {
         <View className="gap-3 px-gutter pb-1 pt-6">{children}</View>
       </ScrollView>
       {hasMore && (
-        <View className="absolute bottom-2 self-center rounded-full" style={floatingShadow}>
+        <View className="absolute bottom-2 right-gutter rounded-full" style={floatingShadow}>
           <IconButton
             icon={ChevronDown}
             label={t('common.showMore')}
-            variant="secondary"
+            variant="primary"
             onPress={() =>
               scrollViewRef.current?.scrollTo({ y: offset + viewportHeight * SCROLL_STEP_RATIO })
             }
