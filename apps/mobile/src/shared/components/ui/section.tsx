@@ -17,15 +17,13 @@ export function Section({ title, detail, onShowAll, children }: SectionProps): R
   const { t } = useLocale();
   return (
     <View>
+      {/* The title wraps before "All" does, which alone on a line would name nothing. */}
       <View
-        className={`min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3 ${onShowAll ? '' : 'py-1.5'}`}
+        className={`min-h-touch flex-row content-center items-center justify-between gap-x-3 ${onShowAll ? '' : 'flex-wrap py-1.5'}`}
       >
-        {/* The title wraps before "All" does, which alone on a line would name nothing. */}
-        <View className={onShowAll ? 'flex-1' : 'max-w-full'}>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-        </View>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
         {!!detail && (
           <Text variant="labelStrong" color="mutedText">
             {detail}
