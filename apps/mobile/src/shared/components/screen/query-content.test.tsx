@@ -3,17 +3,13 @@ import { pressButton, renderSignedInApp } from '@test/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-const neverAnswer = () => new Promise<Response>(() => {});
+const createPendingResponse = () => new Promise<Response>(() => {});
 
-async function openFailedVotes() {
+it('keeps the failure on screen during the next attempt', async () => {
   mockJson('get', '/votes', {}, 503);
   await renderSignedInApp('/votes');
   await screen.findByText('Could not load');
-  mockRoute('get', '/votes', neverAnswer);
-}
-
-it('keeps the failure on screen during the next attempt', async () => {
-  await openFailedVotes();
+  mockRoute('get', '/votes', createPendingResponse);
 
   await pressButton('Try again');
 
@@ -25,7 +21,7 @@ it("does not show one list's failure for another list", async () => {
   mockRoute('get', '/votes', ({ url }) =>
     url.searchParams.get('status') === 'open'
       ? HttpResponse.json({}, { status: 503 })
-      : neverAnswer(),
+      : createPendingResponse(),
   );
   await renderSignedInApp('/votes');
   await screen.findByText('Could not load');

@@ -6,10 +6,8 @@ import { ThemeProvider } from '@/shared/theme/theme';
 
 import { DetailsText } from './details-text';
 
-function renderLines(lineCount: number) {
-  render(<DetailsText>{joinDetails('Plot 12', '600 m²', '5 кВт·ч')}</DetailsText>, {
-    wrapper: ThemeProvider,
-  });
+function renderLines(lineCount: number, content = joinDetails('Plot 12', '600 m²', '5 кВт·ч')) {
+  render(<DetailsText>{content}</DetailsText>, { wrapper: ThemeProvider });
   const text = screen.getByText(/Plot 12/);
   const height = lineCount * StyleSheet.flatten(text.props.style).lineHeight;
   fireEvent(text, 'layout', { nativeEvent: { layout: { height } } });
@@ -26,4 +24,8 @@ it('moves the last detail to its own line when the details wrap', () => {
 
 it('gives each detail a line when two lines are too few', () => {
   expect(renderLines(3)).toBe('Plot 12\n600 m²\n5 кВт·ч');
+});
+
+it('keeps a middle dot that a user has typed', () => {
+  expect(renderLines(2, 'Plot 12 · street light')).toBe('Plot 12 · street light');
 });

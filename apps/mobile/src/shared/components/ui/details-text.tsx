@@ -1,14 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
+import { DETAIL_SEPARATOR } from '@/shared/format/text';
 import { getTextStyle, useTheme } from '@/shared/theme/theme';
 
 import { Text, type TextProps } from './text';
 
-const SEPARATORS = /\s· /g;
-const LAST_SEPARATOR = /\s· (?!.*\s· )/;
-
-/** Details joined by middle dots. If they wrap, they break between details, and no dot ends a line. */
+/** Shows the result of joinDetails. If the details wrap, they break at a separator, and no dot ends a line. */
 export function DetailsText({
   children: text,
   variant = 'label',
@@ -25,9 +23,18 @@ export function DetailsText({
     if (count > lineCount) setMeasured({ layoutKey, lineCount: count });
   }
 
+  // The key forces a measurement: a phone sends no layout event for new text of the same size.
   return (
-    <Text {...props} variant={variant} onLayout={countLines}>
-      {lineCount > 1 ? text.replace(lineCount > 2 ? SEPARATORS : LAST_SEPARATOR, '\n') : text}
+    <Text key={layoutKey} {...props} variant={variant} onLayout={countLines}>
+      {breakDetails(text, lineCount)}
     </Text>
   );
+}
+
+/** On two lines only the last detail moves down. On more, each detail starts a line. */
+function breakDetails(text: string, lineCount: number): string {
+  const details = text.split(DETAIL_SEPARATOR);
+  if (lineCount === 1 || details.length === 1) return text;
+  if (lineCount > 2) return details.join('\n');
+  return `${details.slice(0, -1).join(DETAIL_SEPARATOR)}\n${details.at(-1)}`;
 }

@@ -1,6 +1,6 @@
 export const en = {
-  totalDebt_one: 'Total debt · {{count}} plot',
-  totalDebt_other: 'Total debt · {{count}} plots',
+  totalDebt_one: 'Total debt\u00A0· {{count}} plot',
+  totalDebt_other: 'Total debt\u00A0· {{count}} plots',
   overdueSum: '{{amount}} is overdue',
   nothingOverdue: 'Nothing is overdue',
   noDebt: 'No debt',
@@ -70,9 +70,9 @@ export const en = {
 };
 
 export const ru = {
-  totalDebt_one: 'Общий долг · {{count}}\u00A0участок',
-  totalDebt_few: 'Общий долг · {{count}}\u00A0участка',
-  totalDebt_many: 'Общий долг · {{count}}\u00A0участков',
+  totalDebt_one: 'Общий долг\u00A0· {{count}}\u00A0участок',
+  totalDebt_few: 'Общий долг\u00A0· {{count}}\u00A0участка',
+  totalDebt_many: 'Общий долг\u00A0· {{count}}\u00A0участков',
   overdueSum: 'Просрочено {{amount}}',
   nothingOverdue: 'Просрочки нет',
   noDebt: 'Долга нет',
